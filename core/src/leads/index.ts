@@ -1,0 +1,6 @@
+export * from './applyCommand';
+export * from './commands';
+export * from './intake';
+export * from './merge';
+export * from './outcome';
+export * from './standing';

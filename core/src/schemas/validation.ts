@@ -1,0 +1,36 @@
+import { ValidationError, type AnySchema, type InferType } from 'yup';
+
+import { Refusal, type Problem } from '../problems';
+
+/** The problem behind one of yup's errors. Its own English messages, which quote the input, are never shown. */
+export function problemOf(error: {
+  type?: string;
+  message?: string;
+  params?: Record<string, unknown>;
+}): Problem {
+  const { type, message, params } = error;
+  if (message?.startsWith('{"code"')) return JSON.parse(message) as Problem;
+  if (type === 'required' || type === 'optionality' || type === 'nullable')
+    return { code: 'required' };
+  if (type === 'typeError') return { code: 'wrong_type', details: { type: String(params?.type) } };
+  return { code: 'invalid_value' };
+}
+
+/** Returns the clean input without unknown keys, or throws a 400 that names each bad field. */
+export function parseInput<S extends AnySchema>(schema: S, input: unknown): InferType<S> {
+  try {
+    return schema.validateSync(input, {
+      abortEarly: false,
+      stripUnknown: true,
+      disableStackTrace: true,
+    });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const fields: Record<string, Problem> = {};
+    for (const each of error.inner) fields[each.path || 'body'] ??= problemOf(each);
+    throw new Refusal(400, 'invalid_input', {
+      fields,
+      details: { fields: Object.keys(fields).join(', ') },
+    });
+  }
+}

@@ -1,0 +1,4 @@
+export * from './days';
+export * from './formats';
+export * from './instants';
+export * from './zone';
