@@ -1,0 +1,5 @@
+export * from './accountInputs';
+export * from './answers';
+export * from './clinicInputs';
+export * from './links';
+export * from './team';
