@@ -1,0 +1,3 @@
+import type { Strings } from './types';
+
+export const authStrings = {} as const satisfies Strings;

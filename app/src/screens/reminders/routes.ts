@@ -1,0 +1,3 @@
+import type { AreaRoutes } from '@/constants/routes';
+
+export const remindersRoutes: AreaRoutes = {};

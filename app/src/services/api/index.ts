@@ -1,0 +1,3 @@
+export { api } from './api';
+export { ApiFailure, describeError } from './apiFailure';
+export { queryClient } from './queryClient';
