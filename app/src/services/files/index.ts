@@ -1,0 +1,1 @@
+export { clearSharedFiles, shareFile, sharePdf } from './sharing';
