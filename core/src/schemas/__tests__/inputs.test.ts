@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+
+import { createLeadBody, editLeadBody, parseInput } from '..';
+
+function problemsIn(schema, input) {
+  try {
+    parseInput(schema, input);
+    return {};
+  } catch (refusal) {
+    return Object.fromEntries(
+      Object.entries(refusal.fields).map(([field, { code }]) => [field, code])
+    );
+  }
+}
+
+test('a lead is cleaned, and keys that the schema does not know are dropped', () => {
+  const input = {
+    name: ' Ana \n Teste ',
+    phone: '11 91234-5678',
+    notes: 'a\r\nb',
+    at: '2027-01-06T09:00-03:00',
+    clinicId: 'x',
+  };
+  expect(parseInput(createLeadBody, input)).toEqual({
+    name: 'Ana Teste',
+    phone: '+5511912345678',
+    notes: 'a\nb',
+    at: '2027-01-06T12:00:00.000Z',
+  });
+});
+
+test('each bad field is named with its cause', () => {
+  const input = {
+    name: ' ',
+    phone: '91234-5678',
+    source: 'tv',
+    examIds: ['1'],
+    notes: 7,
+    at: '2027-02-30T10:00Z',
+  };
+  expect(problemsIn(createLeadBody, input)).toEqual({
+    name: 'required',
+    phone: 'phone_no_area_code',
+    source: 'not_an_option',
+    'examIds[0]': 'invalid_id',
+    notes: 'wrong_type',
+    at: 'invalid_time',
+  });
+});
+
+test('an edit holds only what was sent, and cannot blank a required field', () => {
+  expect(parseInput(editLeadBody, { version: 3, notes: '' })).toEqual({ version: 3, notes: '' });
+  expect(problemsIn(editLeadBody, { name: '', phone: null })).toEqual({
+    name: 'required',
+    phone: 'required',
+    version: 'required',
+  });
+});
+
+test.each([[null], [[]], ['text'], [7]])('%j is refused as a body', body => {
+  expect(Object.keys(problemsIn(createLeadBody, body))).toEqual(['body']);
+});
