@@ -1,0 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+// A browser has no keychain. The content security policy keeps other scripts away from its storage.
+export const vault = {
+  read: (key: string) => AsyncStorage.getItem(key),
+  write: (key: string, value: string) => AsyncStorage.setItem(key, value),
+  erase: (key: string) => AsyncStorage.removeItem(key),
+};
