@@ -1,0 +1,51 @@
+import type { Language } from '../model';
+import { DAY_MS, formatDay, HOUR_MS, MINUTE_MS, type Period } from '../time';
+
+import type { SeriesUnit } from './periods';
+
+/** What stands in for a rate or a median that has nothing to be taken over. */
+export const NO_FIGURE = '—';
+
+const NOTATION = {
+  en: { group: ',', decimal: '.', days: 'days' },
+  'pt-BR': { group: '.', decimal: ',', days: 'dias' },
+};
+
+export const formatCount = (count: number, language: Language): string =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, NOTATION[language].group);
+
+export const formatTenths = (value: number, language: Language): string =>
+  value.toFixed(1).replace('.', NOTATION[language].decimal);
+
+export const formatRate = (rate: number | null, language: Language): string =>
+  rate === null ? NO_FIGURE : `${formatTenths(rate, language)}%`;
+
+/** "40 s", "18 min", "5.5 h" or, from two days on, "2.5 days". */
+export function formatDuration(ms: number | null, language: Language): string {
+  if (ms === null) return NO_FIGURE;
+  const seconds = Math.round(ms / 1000);
+  if (seconds < 60) return `${seconds} s`;
+  const minutes = Math.round(ms / MINUTE_MS);
+  if (minutes < 60) return `${minutes} min`;
+  const inUnits = (unitMs: number) => formatTenths(ms / unitMs, language).replace(/\D0$/, '');
+  return ms < 2 * DAY_MS
+    ? `${inUnits(HOUR_MS)} h`
+    : `${inUnits(DAY_MS)} ${NOTATION[language].days}`;
+}
+
+/** "8 Dec 2026 – 6 Jan 2027", naming a shared year once. */
+export function formatPeriod({ from, to }: Period, language: Language): string {
+  if (from === to) return formatDay(to, language);
+  const isOneYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDay(from, language, isOneYear ? 'd MMM' : undefined)} – ${formatDay(to, language)}`;
+}
+
+/** The short name of one of the trend's bars. */
+export const formatBucket = ({ from }: Period, unit: SeriesUnit, language: Language): string =>
+  formatDay(from, language, unit === 'month' ? 'MMM yyyy' : 'd MMM');
+
+/** "09:00–10:00". */
+export function formatHour(hour: number): string {
+  const clock = (at: number) => `${String(at).padStart(2, '0')}:00`;
+  return `${clock(hour)}–${clock(hour + 1)}`;
+}
