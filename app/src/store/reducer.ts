@@ -3,10 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { appearanceSlice } from './slices/appearanceSlice';
 import { sessionChanged, sessionSlice } from './slices/sessionSlice';
 
-const slices = combineSlices(
-  appearanceSlice,
-  sessionSlice,
-);
+const slices = combineSlices(appearanceSlice, sessionSlice);
 
 export type StoreState = ReturnType<typeof slices>;
 

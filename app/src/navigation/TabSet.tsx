@@ -1,0 +1,90 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CrashBoundary, Icon } from '@/components/common';
+import { useMembership } from '@/hooks/session';
+import { useDirectory } from '@/hooks/sync';
+import { useWords } from '@/i18n';
+import { session } from '@/services/session';
+import { themedStyles, typeface, usePalette } from '@/theme';
+
+import { TABS, type Tab } from './registry';
+import { stackOptions } from './stackOptions';
+
+const BAR_HEIGHT = 60;
+
+const Tabs = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+function TabStack({ tab }: { tab: Tab }) {
+  const { role } = useMembership();
+  return (
+    <CrashBoundary>
+      <Stack.Navigator screenOptions={stackOptions}>
+        {tab.screens
+          .filter(({ adminOnly }) => !adminOnly || role === 'admin')
+          .map(({ name, screen }) => (
+            <Stack.Screen key={name} name={name} component={screen} />
+          ))}
+      </Stack.Navigator>
+    </CrashBoundary>
+  );
+}
+
+/** A change of role reaches the device through the feed first. */
+function useFreshRole(): void {
+  const { role } = useMembership();
+  const { me } = useDirectory();
+  useEffect(() => {
+    if (me.role !== role) session.refreshQuietly();
+  }, [me.role, role]);
+}
+
+export function TabSet() {
+  const { t } = useWords();
+  const palette = usePalette();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useFreshRole();
+
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: palette.accent,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelStyle: styles.label,
+      }}
+    >
+      {TABS.map(tab => (
+        <Tabs.Screen
+          key={tab.name}
+          name={tab.name}
+          options={({ route }) => ({
+            title: t(tab.title),
+            tabBarAccessibilityLabel: t(tab.title),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? tab.icon : tab.idleIcon} size={24} color={color} />
+            ),
+            tabBarStyle:
+              (getFocusedRouteNameFromRoute(route) ?? tab.root) === tab.root
+                ? { height: BAR_HEIGHT + insets.bottom }
+                : styles.hidden,
+          })}
+        >
+          {() => <TabStack tab={tab} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  label: { fontFamily: typeface.medium, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+  hidden: { display: 'none' },
+}));
