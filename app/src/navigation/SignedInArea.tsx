@@ -1,9 +1,10 @@
-import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
 import { SyncGate } from '@/components/sync';
 import { session } from '@/services/session';
 
+import type { RootParams } from './linking';
 import { TabSet } from './TabSet';
 
 interface SignedInAreaProps {
@@ -12,7 +13,7 @@ interface SignedInAreaProps {
 
 /** Everything that exists only while a member is in: their copy of the clinic, and the tabs. */
 export function SignedInArea({ memberId }: SignedInAreaProps) {
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const navigation = useNavigation<NavigationProp<RootParams>>();
   const { serverUrl, deviceId, token } = session.connection();
   const account = useMemo(
     () => (token === null ? null : { serverUrl, deviceId, token, memberId }),

@@ -2,6 +2,7 @@ import {
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
+  type NavigatorScreenParams,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
@@ -11,6 +12,12 @@ import { LINK_SCREENS, TABS, type RegisteredScreen } from './registry';
 
 /** Where the server puts the web build. A phone's links may carry it too. */
 const WEB_BASE = '/app';
+
+/** The root stack: the tabs, each with a stack of its own. Link screens join it by name. */
+export type RootParams = Record<
+  'Home',
+  NavigatorScreenParams<Record<string, NavigatorScreenParams<ParamListBase>>>
+>;
 
 const pathsOf = (screens: RegisteredScreen[]) =>
   Object.fromEntries(screens.map(({ name, path }) => [name, path]));
@@ -22,7 +29,7 @@ const tabPaths = Object.fromEntries(
   ])
 );
 
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<RootParams> = {
   prefixes: [createURL('/')],
   config: {
     initialRouteName: 'Home',

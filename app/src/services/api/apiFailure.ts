@@ -17,7 +17,7 @@ export class ApiFailure extends Error {
   ) {
     super(
       kind === 'refused'
-        ? (answer?.error.message ?? translate('shell.unexpectedAnswer', { status }))
+        ? (answer?.error.message ?? translate('shell.unexpectedAnswer', { status: String(status) }))
         : translate(`shell.${kind}`)
     );
     this.code = answer?.error.code;

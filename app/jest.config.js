@@ -1,0 +1,12 @@
+const project = platform => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // These packages ship only ES modules, or Flow.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@reduxjs|react-redux|immer|uuid|@formatjs))',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
