@@ -15,6 +15,12 @@ const MOST_WEEKLY_BARS = 26;
 export const periodOf = (choice: PeriodChoice, today: Day): Period =>
   choice.preset === 'custom' ? choice.period : lastDays(choice.preset, today);
 
+/** The preset that gives this period today, if there is one. */
+export function choiceOf(period: Period, today: Day): PeriodChoice {
+  const preset = PERIOD_PRESETS.find(days => isSamePeriod(lastDays(days, today), period));
+  return preset ? { preset } : { preset: 'custom', period };
+}
+
 /** Monday is 0. Day number 0 was a Thursday. */
 export const weekdayOf = (number: number): number => (((number + 3) % 7) + 7) % 7;
 
