@@ -61,7 +61,8 @@ export const socialStartQuery = object({
   challenge: stringField()
     .required()
     .matches(/^[0-9a-f]{64}$/),
-  returnTo: textField(2000).required(),
+  /** Where the browser goes afterwards: to the web build, or back into the phone app. */
+  client: choiceField(['web', 'phone']).required(),
 });
 
 /** A new identity must come with its account's email and password, or with an invite. */

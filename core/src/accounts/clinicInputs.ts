@@ -18,7 +18,17 @@ const hasRepeats = (texts: unknown[]) =>
   new Set(texts.map(text => (typeof text === 'string' ? foldText(text) : text))).size <
   texts.length;
 
-export const lossReasonField = () => nameField(LIMITS.lossReason).required();
+const lossReasonField = () => nameField(LIMITS.lossReason).required();
+
+/** One loss reason that is to stand beside the others. */
+export const lossReasonSchema = (others: string[]) =>
+  object({
+    name: lossReasonField().test(
+      'distinct',
+      problem('loss_reason_repeated'),
+      name => !hasRepeats([...others, name])
+    ),
+  });
 
 export const newClinicBody = object({
   name: nameField().required(),

@@ -1,0 +1,20 @@
+import { AccessActions } from '@/components/auth/AccessActions';
+import { AuthFrame } from '@/components/auth/AuthFrame';
+import { ActionButton } from '@/components/common';
+import type { ScreenProps } from '@/constants/routes';
+import { useWords } from '@/i18n';
+
+export function NoMembershipScreen({ navigation }: ScreenProps<'NoMembership'>) {
+  const { t } = useWords();
+  return (
+    <AuthFrame icon="people" title={t('auth.noMembership')} message={t('auth.noMembershipMessage')}>
+      <AccessActions unchangedMessage={t('auth.stillNoMembership')}>
+        <ActionButton
+          variant="secondary"
+          label={t('auth.haveInvite')}
+          onPress={() => navigation.navigate('AcceptInvite')}
+        />
+      </AccessActions>
+    </AuthFrame>
+  );
+}
