@@ -1,11 +1,12 @@
 import { AccessActions } from '@/components/auth/AccessActions';
 import { AuthFrame } from '@/components/auth/AuthFrame';
 import { ActionButton } from '@/components/common';
-import type { ScreenProps } from '@/constants/routes';
+import { useScreenNavigation } from '@/hooks/navigation';
 import { useWords } from '@/i18n';
 
-export function NoMembershipScreen({ navigation }: ScreenProps<'NoMembership'>) {
+export function NoMembershipScreen() {
   const { t } = useWords();
+  const navigation = useScreenNavigation();
   return (
     <AuthFrame icon="people" title={t('auth.noMembership')} message={t('auth.noMembershipMessage')}>
       <AccessActions unchangedMessage={t('auth.stillNoMembership')}>

@@ -3,12 +3,13 @@ import { AuthFrame } from '@/components/auth/AuthFrame';
 import { SocialButtons } from '@/components/auth/SocialButtons';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { ActionButton, AppText, TextField } from '@/components/common';
-import type { ScreenProps } from '@/constants/routes';
 import { useSignIn } from '@/hooks/auth/useSignIn';
+import { useScreenNavigation } from '@/hooks/navigation';
 import { useWords } from '@/i18n';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen() {
   const { t } = useWords();
+  const navigation = useScreenNavigation();
   const { form, server } = useSignIn();
   return (
     <AuthFrame icon="funnel" title={t('auth.signIn')} message={t('auth.tagline')}>
