@@ -3,5 +3,6 @@ export const STORED = {
   appearance: 'appearance',
   credential: 'credential',
   deviceId: 'device-id',
+  ringTimes: 'ring-times',
   serverUrl: 'server-url',
 } as const;

@@ -36,7 +36,7 @@ export function SignedInArea({ memberId }: SignedInAreaProps) {
       onSignOut={() => void session.signOut()}
       onOpenLead={openLead}
     >
-      <TabSet />
+      <TabSet onOpenLead={openLead} />
     </SyncGate>
   );
 }

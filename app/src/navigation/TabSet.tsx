@@ -5,6 +5,8 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CrashBoundary, Icon } from '@/components/common';
+import { useReminderNotices } from '@/hooks/reminders/useReminderNotices';
+import { useDueReminderCount } from '@/hooks/reminders/useReminders';
 import { useMembership } from '@/hooks/session';
 import { useDirectory } from '@/hooks/sync';
 import { useWords } from '@/i18n';
@@ -18,6 +20,8 @@ const BAR_HEIGHT = 60;
 
 const Tabs = createBottomTabNavigator();
 const Stack = createStackNavigator();
+
+const badgeFor = (count: number) => (count > 99 ? '99+' : count || undefined);
 
 function TabStack({ tab }: { tab: Tab }) {
   const { role } = useMembership();
@@ -43,12 +47,18 @@ function useFreshRole(): void {
   }, [me.role, role]);
 }
 
-export function TabSet() {
+interface TabSetProps {
+  onOpenLead: (leadId: string) => void;
+}
+
+export function TabSet({ onOpenLead }: TabSetProps) {
   const { t } = useWords();
   const palette = usePalette();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dueCount = useDueReminderCount();
   useFreshRole();
+  useReminderNotices(onOpenLead);
 
   return (
     <Tabs.Navigator
@@ -59,6 +69,7 @@ export function TabSet() {
         tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
       }}
     >
       {TABS.map(tab => (
@@ -68,6 +79,7 @@ export function TabSet() {
           options={({ route }) => ({
             title: t(tab.title),
             tabBarAccessibilityLabel: t(tab.title),
+            tabBarBadge: tab.root === 'Reminders' ? badgeFor(dueCount) : undefined,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? tab.icon : tab.idleIcon} size={24} color={color} />
             ),
@@ -84,7 +96,13 @@ export function TabSet() {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles(palette => ({
+  badge: {
+    fontFamily: typeface.bold,
+    fontSize: 11,
+    color: palette.onButton,
+    backgroundColor: palette.button,
+  },
   label: { fontFamily: typeface.medium, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
   hidden: { display: 'none' },
 }));

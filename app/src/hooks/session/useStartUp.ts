@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
@@ -25,6 +26,7 @@ export function useStartUp(): boolean {
     const disconnect = connectServices();
     void restoreAppearance().finally(() => void session.start());
     const foreground = AppState.addEventListener('change', state => {
+      focusManager.setFocused(state === 'active');
       if (state === 'active') session.refreshQuietly();
     });
     return () => {

@@ -1,3 +1,7 @@
 import type { AreaRoutes } from '@/constants/routes';
 
-export const remindersRoutes: AreaRoutes = {};
+import { RemindersScreen } from './RemindersScreen';
+
+export const remindersRoutes: AreaRoutes = {
+  Reminders: { screen: RemindersScreen, path: '' },
+};

@@ -6,6 +6,7 @@ import { queryClient } from '@/services/api';
 import { api, bindApi, offerRetry } from '@/services/api/api';
 import { createApiClient, type ServerConnection } from '@/services/api/apiClient';
 import { clearSharedFiles } from '@/services/files';
+import { clearNotifications } from '@/services/notifications';
 import { wipeDeviceCopy } from '@/services/sync/deviceSync';
 
 import { readServerAddress } from './serverAddress';
@@ -45,7 +46,7 @@ class Session {
     this.publish();
     clearSharedFiles();
     // The app may have been closed in the middle of signing out.
-    if (!this.credential) this.changes = wipeDeviceCopy().catch(ignore);
+    if (!this.credential) this.changes = this.wipe().catch(ignore);
     this.refreshQuietly();
   }
 
@@ -85,9 +86,19 @@ class Session {
     await this.change(() => null, forget);
   };
 
-  /** Follows a 401, 402 or 403, unless it answered a token that has since been replaced. */
+  /** Follows a 401, 402 or 403. */
   reportRefusal(code: string | undefined, token: string | null): void {
-    this.change(now => (now?.token === token ? afterRefusal(now, code) : now)).catch(ignore);
+    this.amend(token, now => afterRefusal(now, code)).catch(ignore);
+  }
+
+  /** Tells the server once in a session, and again if it changes. The next start retries a failure. */
+  reportPushToken(pushToken: string | null): void {
+    if (!this.credential || this.credential.pushToken === pushToken) return;
+    const { token } = this.credential;
+    this.clientFor(token)
+      .patch('/me', { pushToken })
+      .then(() => this.amend(token, now => ({ ...now, pushToken })))
+      .catch(ignore);
   }
 
   private clientFor(token: string, shouldRetry?: typeof offerRetry) {
@@ -103,7 +114,12 @@ class Session {
   private async askMembership(client: typeof api): Promise<void> {
     const { token } = this.connection();
     const { membership } = (await client.get<MeAnswer>('/me')).data;
-    await this.change(now => (now?.token === token ? { ...now, membership } : now));
+    await this.amend(token, now => ({ ...now, membership }));
+  }
+
+  /** An answer may arrive after its token was replaced, and then says nothing of the new one. */
+  private amend(token: string | null, decide: (now: Credential) => Credential | null) {
+    return this.change(now => (now?.token === token ? decide(now) : now));
   }
 
   /** Changes run one at a time, so that a slow wipe cannot reach the next member's copy. */
@@ -131,12 +147,14 @@ class Session {
     this.publish();
   }
 
-  private async wipe(outboxOwner: string | undefined): Promise<void> {
+  private async wipe(outboxOwner?: string): Promise<void> {
     queryClient.clear();
     clearSharedFiles();
-    await wipeDeviceCopy(
-      outboxOwner === undefined ? undefined : { serverUrl: this.serverUrl, memberId: outboxOwner }
-    );
+    const { serverUrl } = this;
+    await Promise.all([
+      clearNotifications(),
+      wipeDeviceCopy(outboxOwner === undefined ? undefined : { serverUrl, memberId: outboxOwner }),
+    ]);
   }
 
   private publish(): void {

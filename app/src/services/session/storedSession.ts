@@ -11,6 +11,8 @@ import { vault } from './vault';
 export interface Credential {
   token: string;
   membership: Membership | null;
+  /** What `PATCH /me` was last told in this session. */
+  pushToken?: string | null;
 }
 
 export interface StoredSession {

@@ -1,0 +1,87 @@
+import type { ReminderGroup } from '@clinic-crm/core/reminders';
+import { formatClock, formatMoment } from '@clinic-crm/core/time';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, Panel, RoundButton, Tappable } from '@/components/common';
+import { useWords } from '@/i18n';
+import type { ListedReminder } from '@/services/replica/reminderQueries';
+import { space } from '@/theme';
+
+import { SwipeActions } from './SwipeActions';
+
+const KIND_ICONS = {
+  follow_up: 'chatbubble-ellipses-outline',
+  appointment: 'calendar-outline',
+} as const;
+
+interface ReminderRowProps {
+  reminder: ListedReminder;
+  group: ReminderGroup;
+  timeZone: string;
+  onOpen: (reminder: ListedReminder) => void;
+  onComplete: (reminder: ListedReminder) => void;
+  onSnooze: (reminder: ListedReminder) => void;
+  setScrollEnabled: (enabled: boolean) => void;
+}
+
+export const ReminderRow = memo(function ReminderRow(props: ReminderRowProps) {
+  const { reminder, group, timeZone, onOpen, onComplete, onSnooze, setScrollEnabled } = props;
+  const { leadName: name, kind, dueAt, scheduledAt, pending } = reminder;
+  const { t, language, terms } = useWords();
+  const due =
+    group === 'today' ? formatClock(dueAt, timeZone) : formatMoment(dueAt, timeZone, language);
+  const complete = () => onComplete(reminder);
+  const snooze = () => onSnooze(reminder);
+
+  return (
+    <SwipeActions onComplete={complete} onSnooze={snooze} setScrollEnabled={setScrollEnabled}>
+      <Panel variant="list" style={styles.panel}>
+        <View style={styles.content}>
+          <Tappable role="button" onPress={() => onOpen(reminder)} style={styles.summary}>
+            <AppText variant="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            <View style={styles.line}>
+              <Icon name={KIND_ICONS[kind]} size={14} tone="muted" />
+              <AppText tone="muted">{terms.reminder[kind]}</AppText>
+              <AppText variant="label" tone={group === 'overdue' ? 'danger' : 'text'}>
+                {due}
+              </AppText>
+              {pending === 1 && (
+                <AppText variant="caption" weight="bold" tone="warning">
+                  {t('reminders.pending')}
+                </AppText>
+              )}
+            </View>
+            {kind === 'appointment' && scheduledAt !== null && (
+              <AppText variant="caption" tone="muted">
+                {t('reminders.appointmentAt', {
+                  moment: formatMoment(scheduledAt, timeZone, language),
+                })}
+              </AppText>
+            )}
+          </Tappable>
+          <RoundButton
+            variant="plain"
+            icon="alarm-outline"
+            label={t('reminders.snoozeFor', { name })}
+            onPress={snooze}
+          />
+          <RoundButton
+            icon="checkmark"
+            label={t('reminders.markDone', { name })}
+            onPress={complete}
+          />
+        </View>
+      </Panel>
+    </SwipeActions>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { paddingRight: space.between },
+  content: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, gap: 2, paddingVertical: space.between },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+});

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { SwipeRow } from 'react-native-swipe-list-view';
+
+import { AppText, Icon } from '@/components/common';
+import { useWords } from '@/i18n';
+import { radius, space, themedStyles } from '@/theme';
+
+/** How far a row slides, and how far it must go to count. */
+const REACH = 150;
+const COMMIT = 90;
+
+interface SwipeActionsProps {
+  onComplete: () => void;
+  onSnooze: () => void;
+  /** Lets the list hold still under a finger that is moving sideways. */
+  setScrollEnabled: (enabled: boolean) => void;
+  children: ReactNode;
+}
+
+/** Swipe right for done, left to snooze. */
+export function SwipeActions({
+  onComplete,
+  onSnooze,
+  setScrollEnabled,
+  children,
+}: SwipeActionsProps) {
+  const { t } = useWords();
+  const styles = useStyles();
+  return (
+    <SwipeRow
+      stopLeftSwipe={REACH}
+      stopRightSwipe={-REACH}
+      directionalDistanceChangeThreshold={10}
+      closeOnRowPress={false}
+      disableHiddenLayoutCalculation
+      useNativeDriver={Platform.OS !== 'web'}
+      setScrollEnabled={setScrollEnabled}
+      swipeGestureEnded={(_, { translateX }) => {
+        if (translateX > COMMIT) onComplete();
+        if (translateX < -COMMIT) onSnooze();
+      }}
+      style={styles.track}
+    >
+      {/* Cards are translucent, so the cues wait beside the row and the layer under it is empty. */}
+      <View />
+      <View style={styles.row}>
+        {children}
+        <View aria-hidden style={[styles.cue, styles.doneCue]}>
+          <Icon name="checkmark" tone="onButton" />
+          <AppText variant="label" tone="onButton">
+            {t('reminders.done')}
+          </AppText>
+        </View>
+        <View aria-hidden style={[styles.cue, styles.snoozeCue]}>
+          <Icon name="alarm-outline" tone="warning" />
+          <AppText variant="label" tone="warning">
+            {t('reminders.snooze')}
+          </AppText>
+        </View>
+      </View>
+    </SwipeRow>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  track: { overflow: 'hidden', userSelect: 'none' },
+  row: { paddingHorizontal: space.gutter, paddingVertical: space.between / 2 },
+  cue: {
+    position: 'absolute',
+    top: space.between / 2,
+    bottom: space.between / 2,
+    width: REACH - space.gutter,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.panel,
+  },
+  doneCue: { right: '100%', backgroundColor: palette.button },
+  snoozeCue: { left: '100%', borderWidth: 1, borderColor: palette.warning },
+}));
