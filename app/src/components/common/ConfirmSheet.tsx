@@ -14,6 +14,7 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;
+  disabled?: boolean;
   dirty?: boolean;
   error?: string;
   onConfirm: () => unknown;
@@ -22,8 +23,17 @@ interface ConfirmSheetProps {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps) {
-  const { confirmLabel, cancelLabel, destructive, busy, error, onConfirm, children, ...sheet } =
-    props;
+  const {
+    confirmLabel,
+    cancelLabel,
+    destructive,
+    busy,
+    disabled,
+    error,
+    onConfirm,
+    children,
+    ...sheet
+  } = props;
   const { t } = useWords();
   const footer = (
     <>
@@ -38,6 +48,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
           variant={destructive ? 'danger' : 'primary'}
           label={confirmLabel}
           busy={busy}
+          disabled={disabled}
           onPress={onConfirm}
         />
       </ButtonRow>

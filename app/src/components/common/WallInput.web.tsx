@@ -9,6 +9,7 @@ import type { WallInputProps } from './wallInputProps';
 export function WallInput({ mode, label, value, onChange, invalid }: WallInputProps) {
   const palette = usePalette();
   const look = useInputStyles();
+  const colorScheme = palette.isDark ? 'dark' : 'light';
   const [focused, setFocused] = useState(false);
   return (
     <View style={[look.box, focused && look.focused, invalid && look.invalid]}>
@@ -21,7 +22,7 @@ export function WallInput({ mode, label, value, onChange, invalid }: WallInputPr
         onChange={event => onChange(event.target.value)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={{ ...bare, color: palette.text, colorScheme: palette.isDark ? 'dark' : 'light' }}
+        style={{ ...bare, color: palette.text, colorScheme }}
       />
     </View>
   );

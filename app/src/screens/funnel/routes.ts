@@ -1,9 +1,13 @@
 import type { AreaRoutes } from '@/constants/routes';
 
+import { FunnelScreen } from './FunnelScreen';
+
 declare global {
   interface ScreenParams {
     Funnel: undefined;
   }
 }
 
-export const funnelRoutes: AreaRoutes = {};
+export const funnelRoutes: AreaRoutes = {
+  Funnel: { screen: FunnelScreen, path: '' },
+};

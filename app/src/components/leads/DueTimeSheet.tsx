@@ -1,0 +1,74 @@
+import type { Day, Instant } from '@clinic-crm/core/model';
+import { formatClock, shiftDay, toInstant, zoneOf } from '@clinic-crm/core/time';
+import { useState, type ReactNode } from 'react';
+
+import { Chip, ChipRow, ConfirmSheet, MomentField } from '@/components/common';
+import { useNow } from '@/hooks/clock';
+import { useAttempt } from '@/hooks/leads/useAttempt';
+import { useDirectory } from '@/hooks/sync';
+import { useWords } from '@/i18n';
+
+const OPENING_TIME = '09:00';
+
+const SHORTCUTS = [
+  ['leads.today', 0],
+  ['leads.tomorrow', 1],
+  ['leads.inAWeek', 7],
+] as const;
+
+interface DueTimeSheetProps {
+  title: string;
+  message: string;
+  label: string;
+  confirmLabel: string;
+  /** Tomorrow morning unless given. */
+  initial?: Instant | null;
+  onConfirm: (at: Instant) => Promise<unknown>;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Asks for a time on the clinic's clock: an appointment's, or a reminder's. */
+export function DueTimeSheet({ label, initial, onConfirm, children, ...sheet }: DueTimeSheetProps) {
+  const { t } = useWords();
+  const { timeZone } = useDirectory().clinic;
+  const now = useNow();
+  const { busy, error, run } = useAttempt();
+  const zone = zoneOf(timeZone);
+  const today = zone.dayOf(now);
+  const momentOn = (day: Day, clock: string) =>
+    toInstant(zone.fromWall(Date.parse(`${day}T${clock}Z`)));
+
+  const [at, setAt] = useState<Instant | undefined>(
+    initial ?? momentOn(shiftDay(today, 1), OPENING_TIME)
+  );
+  const [tried, setTried] = useState(false);
+  const confirm = () => (at ? run(() => onConfirm(at)) : setTried(true));
+
+  return (
+    <ConfirmSheet visible busy={busy} error={error} onConfirm={confirm} {...sheet}>
+      {children}
+      <ChipRow wrap>
+        {SHORTCUTS.map(([words, days]) => {
+          const day = shiftDay(today, days);
+          return (
+            <Chip
+              key={days}
+              label={t(words)}
+              selected={at !== undefined && zone.dayOf(at) === day}
+              onPress={() => setAt(momentOn(day, at ? formatClock(at, timeZone) : OPENING_TIME))}
+            />
+          );
+        })}
+      </ChipRow>
+      <MomentField
+        label={label}
+        timeZone={timeZone}
+        value={at}
+        onChange={setAt}
+        hint={at && at < now ? t('leads.timePassed') : undefined}
+        error={tried && !at ? t('leads.timeIncomplete') : undefined}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { LOGGED_TYPES } from '@clinic-crm/core/model';
+
+import {
+  ActionButton,
+  Banner,
+  BottomSheet,
+  FormChips,
+  FormMoment,
+  FormText,
+} from '@/components/common';
+import { useInteractionForm } from '@/hooks/leads/useInteractionForm';
+import { useDirectory } from '@/hooks/sync';
+import { useWords } from '@/i18n';
+
+import { INTERACTION_ICONS } from './leadIcons';
+
+export function InteractionSheet({ leadId, onClose }: { leadId: string; onClose: () => void }) {
+  const { t, terms } = useWords();
+  const { timeZone } = useDirectory().clinic;
+  const { control, busy, error, hasText, save } = useInteractionForm(leadId, onClose);
+  const types = LOGGED_TYPES.map(type => ({
+    value: type,
+    label: terms.interaction[type],
+    icon: INTERACTION_ICONS[type],
+  }));
+  const footer = (
+    <>
+      {error ? <Banner tone="danger" message={error} /> : null}
+      <ActionButton label={t('common.save')} busy={busy} onPress={save} />
+    </>
+  );
+  return (
+    <BottomSheet
+      visible
+      title={t('leads.logInteraction')}
+      dirty={hasText}
+      footer={footer}
+      onClose={onClose}
+    >
+      <FormChips control={control} name="type" label={t('leads.type')} options={types} />
+      <FormText control={control} name="text" label={t('leads.whatHappened')} multiline />
+      <FormMoment control={control} name="at" label={t('leads.when')} timeZone={timeZone} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { instantField, interactionFieldsSchema } from '@clinic-crm/core/schemas';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import type { InferType } from 'yup';
+
+import { useSyncEngine } from '@/hooks/sync';
+import { useWords } from '@/i18n';
+
+import { useAttempt } from './useAttempt';
+
+const schema = interactionFieldsSchema.shape({ at: instantField().required() });
+
+export function useInteractionForm(leadId: string, onSaved: () => void) {
+  const engine = useSyncEngine();
+  const { t } = useWords();
+  const { busy, error, run } = useAttempt();
+  const [openedAt] = useState(() => engine.now());
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { type: 'call', text: '', at: openedAt },
+  });
+
+  const save = async ({ at, ...fields }: InferType<typeof schema>) => {
+    if (fields.type === 'note' && fields.text === '') return setError('text', { type: 'required' });
+    // A time that was left alone means now, however long the typing took.
+    const backdated = at === openedAt ? undefined : at;
+    if (backdated && backdated > engine.now()) {
+      return setError('at', { type: 'worded', message: t('leads.timeInFuture') });
+    }
+    const interactionId = engine.newId();
+    await engine.submit(
+      { type: 'logInteraction', leadId, interactionId, fields },
+      { at: backdated }
+    );
+    onSaved();
+  };
+
+  return {
+    control,
+    busy,
+    error,
+    hasText: formState.dirtyFields.text === true,
+    save: handleSubmit(values => run(() => save(values))),
+  };
+}

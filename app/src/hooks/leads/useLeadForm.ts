@@ -1,0 +1,140 @@
+import type { Lead } from '@clinic-crm/core/model';
+import { formatPhone, readPhone } from '@clinic-crm/core/phones';
+import { leadFieldsSchema, parseInput, phoneField } from '@clinic-crm/core/schemas';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { InferType } from 'yup';
+
+import { useScreenNavigation } from '@/hooks/navigation';
+import { useDirectory, useOnLeadErased, useSyncEngine } from '@/hooks/sync';
+import type { VisibleLead } from '@/services/replica';
+import { findDuplicates } from '@/services/replica/leadQueries';
+import { haptics } from '@/utils/haptics';
+
+import { showFailure } from './showFailure';
+import { useAttempt } from './useAttempt';
+import { useDuplicateWatch } from './useDuplicateWatch';
+import { useLeadOptions } from './useLeadOptions';
+import { useMerge } from './useMerge';
+
+export interface LeadFormSubject {
+  /** The lead being edited. */
+  edited?: VisibleLead;
+  /** The finished lead that a new request starts from. */
+  copied?: VisibleLead;
+}
+
+/** A WhatsApp sender whose number Meta withholds can be saved without one. */
+function schemaFor({ edited }: LeadFormSubject) {
+  const phone = phoneField().transform((text: unknown) => (text === '' ? undefined : text));
+  return leadFieldsSchema.shape({ phone: edited?.phone === null ? phone : phone.required() });
+}
+
+type Values = InferType<ReturnType<typeof schemaFor>>;
+
+function startingValues({ edited, copied }: LeadFormSubject, myId: string): Values {
+  const person = edited ?? copied;
+  return {
+    name: person?.name ?? '',
+    phone: formatPhone(person?.phone ?? null),
+    source: person?.source,
+    examIds: edited?.examIds ?? [],
+    ownerId: edited?.ownerId ?? myId,
+    notes: edited?.notes ?? '',
+  };
+}
+
+/** Leaves the screen on the render after `leave`, once its guard is off. */
+function useExit() {
+  const navigation = useScreenNavigation();
+  const [exit, setExit] = useState<{ toLeadId?: string }>();
+  useEffect(() => {
+    if (exit?.toLeadId) {
+      navigation.popToTop();
+      navigation.navigate('LeadDetail', { leadId: exit.toLeadId });
+    } else if (exit) navigation.goBack();
+  }, [exit, navigation]);
+  return {
+    isLeaving: exit !== undefined,
+    leave: (toLeadId?: string) => setExit(first => first ?? { toLeadId }),
+  };
+}
+
+export function useLeadForm(subject: LeadFormSubject) {
+  const { edited, copied } = subject;
+  const engine = useSyncEngine();
+  const navigation = useScreenNavigation();
+  const { me } = useDirectory();
+  const { members, exams, sources } = useLeadOptions();
+  const merge = useMerge();
+  const attempt = useAttempt();
+  const { isLeaving, leave } = useExit();
+  const [leadId] = useState(() => edited?.id ?? engine.newId());
+  const [duplicate, setDuplicate] = useState<{ values: Values; matches: VisibleLead[] }>();
+  useOnLeadErased((edited ?? copied)?.id ?? leadId, () => leave());
+
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(schemaFor(subject)),
+    defaultValues: startingValues(subject, me.id),
+  });
+  const [name, typedPhone] = useWatch({ control, name: ['name', 'phone'] });
+  const isKnown = (phone: string | null) => phone === (edited ?? copied)?.phone;
+  const phone = readPhone(typedPhone ?? '').phone ?? null;
+  const matches = useDuplicateWatch({ id: leadId, name, phone: isKnown(phone) ? null : phone });
+
+  const store = async (values: Values, allowDuplicate: boolean) => {
+    if (edited) await engine.edit(edited, values, { allowDuplicate });
+    else {
+      const fields = parseInput(leadFieldsSchema, values);
+      await engine.submit({ type: 'createLead', leadId, fields, allowDuplicate });
+    }
+    haptics.success();
+  };
+
+  const storeAndLeave = async (values: Values, allowDuplicate: boolean) => {
+    await store(values, allowDuplicate);
+    leave(copied && leadId);
+  };
+
+  const saveUnlessDuplicate = async (values: Values) => {
+    const person = { id: leadId, name: values.name, phone: values.phone ?? null };
+    if (isKnown(person.phone)) return storeAndLeave(values, true);
+    const found = await engine.read(db => findDuplicates(db, person));
+    if (found.length > 0) setDuplicate({ values, matches: found });
+    else await storeAndLeave(values, false);
+  };
+
+  const duplicateSheet = duplicate && {
+    name: duplicate.values.name,
+    matches: duplicate.matches,
+    error: attempt.error,
+    onClose: () => setDuplicate(undefined),
+    onSaveAnyway: () => attempt.run(() => storeAndLeave(duplicate.values, true)),
+    onOpen: ({ id }: Lead) => {
+      setDuplicate(undefined);
+      // Typed notes wait in the form, one step back.
+      if (duplicate.values.notes === (edited?.notes ?? '')) leave(id);
+      else navigation.push('LeadDetail', { leadId: id });
+    },
+    onMerge: async (kept: Lead) => {
+      await store(duplicate.values, true);
+      // What was typed is a lead of its own by now, and can be merged later from its screen.
+      await merge(kept.id, leadId).catch(showFailure);
+      leave(kept.id);
+    },
+  };
+
+  return {
+    control,
+    sources,
+    owners: members.filter(({ retired, value }) => !retired || value === edited?.ownerId),
+    exams: exams.filter(({ retired, value }) => !retired || edited?.examIds.includes(value)),
+    matches: isLeaving ? [] : matches,
+    duplicateSheet: isLeaving ? undefined : duplicateSheet,
+    hasUnsavedChanges: formState.isDirty && !isLeaving,
+    busy: attempt.busy || isLeaving,
+    error: attempt.error,
+    save: handleSubmit(values => attempt.run(() => saveUnlessDuplicate(values))),
+  };
+}

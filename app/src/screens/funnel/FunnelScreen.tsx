@@ -1,0 +1,77 @@
+import {
+  FailureMessage,
+  FloatingButton,
+  RoundButton,
+  ScreenFrame,
+  ScreenScroll,
+  SkeletonList,
+  StateMessage,
+} from '@/components/common';
+import { Board } from '@/components/funnel/Board';
+import { BoardFilterRow } from '@/components/funnel/BoardFilterRow';
+import { NoLeadsYet } from '@/components/leads/NoLeadsYet';
+import { StageMoveSheets } from '@/components/leads/StageMoveSheets';
+import { SyncStatusLine } from '@/components/sync';
+import type { ScreenProps } from '@/constants/routes';
+import { useBoard } from '@/hooks/funnel/useBoard';
+import { useWords } from '@/i18n';
+
+export function FunnelScreen({ navigation }: ScreenProps<'Funnel'>) {
+  const { t } = useWords();
+  const board = useBoard();
+  const { columns, move } = board;
+  const search = () =>
+    navigation.navigate('LeadsTab', { screen: 'Leads', params: { focus: 'search' }, pop: true });
+  const addButton = (
+    <FloatingButton
+      icon="add"
+      label={t('leads.add')}
+      onPress={() => navigation.navigate('LeadForm')}
+    />
+  );
+
+  return (
+    <ScreenFrame
+      width="full"
+      title={t('funnel.title')}
+      subtitle={<SyncStatusLine />}
+      actions={<RoundButton icon="search" label={t('funnel.search')} onPress={search} />}
+    >
+      <BoardFilterRow filters={board.filters} onChange={board.filter} />
+      {columns?.some(({ count }) => count > 0) ? (
+        <Board
+          columns={columns}
+          open={({ id }) => navigation.navigate('LeadDetail', { leadId: id })}
+          drop={move.moveTo}
+          chooseStage={lead => move.ask({ about: 'stage', lead })}
+          loadMore={board.loadMore}
+          refresh={board.refresh}
+        >
+          {addButton}
+        </Board>
+      ) : (
+        <>
+          <ScreenScroll onRefresh={board.refresh}>
+            <WithoutCards board={board} />
+          </ScreenScroll>
+          {addButton}
+        </>
+      )}
+      <StageMoveSheets move={move} />
+    </ScreenFrame>
+  );
+}
+
+function WithoutCards({ board }: { board: ReturnType<typeof useBoard> }) {
+  const { t } = useWords();
+  if (board.failed) return <FailureMessage onRetry={board.retry} />;
+  if (!board.columns) return <SkeletonList count={5} />;
+  if (!board.isFiltered) return <NoLeadsYet />;
+  return (
+    <StateMessage
+      icon="funnel-outline"
+      title={t('funnel.noMatches')}
+      action={{ label: t('leads.clearFilters'), onPress: board.clearFilters }}
+    />
+  );
+}
