@@ -1,9 +1,10 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { appearanceSlice } from './slices/appearanceSlice';
+import { boardFiltersSlice } from './slices/boardFiltersSlice';
 import { sessionChanged, sessionSlice } from './slices/sessionSlice';
 
-const slices = combineSlices(appearanceSlice, sessionSlice);
+const slices = combineSlices(appearanceSlice, sessionSlice, boardFiltersSlice);
 
 export type StoreState = ReturnType<typeof slices>;
 

@@ -1,7 +1,6 @@
 import { isWaitingForReply } from '@clinic-crm/core/leads';
 import type { Day } from '@clinic-crm/core/model';
 import { formatPhone } from '@clinic-crm/core/phones';
-import { dayNumber, zoneOf } from '@clinic-crm/core/time';
 import { View } from 'react-native';
 
 import { AppText, Icon, InitialsBadge } from '@/components/common';
@@ -12,14 +11,14 @@ import { useDirectory } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
 import { radius, space, themedStyles } from '@/theme';
+import { daysInStage } from '@/utils/daysInStage';
 
 /** What a card says, on its face and to a screen reader. */
 export function useCardFacts(lead: VisibleLead, today: Day) {
   const { t, terms } = useWords();
   const { clinic } = useDirectory();
   const { memberName, examName } = useNames();
-  const since = zoneOf(clinic.timeZone).dayOf(lead.stageChangedAt);
-  const days = Math.max(0, dayNumber(today) - dayNumber(since));
+  const days = daysInStage(lead, clinic.timeZone, today);
   const owner = memberName(lead.ownerId);
   const exam = examName(lead.examIds[0]);
   const phone = formatPhone(lead.phone) || t('leads.noPhone');

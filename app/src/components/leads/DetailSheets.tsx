@@ -2,7 +2,7 @@ import { REMINDER_KINDS, type Instant, type ReminderKind } from '@clinic-crm/cor
 import { useState } from 'react';
 
 import { ConfirmSheet, SegmentedControl, SelectField } from '@/components/common';
-import { useAttempt } from '@/hooks/leads/useAttempt';
+import { useAction } from '@/hooks/forms/useAction';
 import type { LeadDetail } from '@/hooks/leads/useLeadDetail';
 import { useLeadOptions } from '@/hooks/leads/useLeadOptions';
 import { useDirectory, useSyncEngine } from '@/hooks/sync';
@@ -83,13 +83,12 @@ function TakeSheet({ lead, onClose }: SheetProps) {
   const engine = useSyncEngine();
   const { me } = useDirectory();
   const { sources } = useLeadOptions();
-  const { busy, error, run } = useAttempt();
   const [source, setSource] = useState(lead.source);
-  const take = async () => {
+  const { busy, failure, run } = useAction(async () => {
     await engine.edit(lead, { ownerId: me.id, source });
     onClose();
     showToast({ message: t('leads.taken') });
-  };
+  });
   return (
     <ConfirmSheet
       visible
@@ -97,8 +96,8 @@ function TakeSheet({ lead, onClose }: SheetProps) {
       message={t('leads.takeMessage')}
       confirmLabel={t('leads.takeConfirm')}
       busy={busy}
-      error={error}
-      onConfirm={() => run(take)}
+      error={failure}
+      onConfirm={run}
       onClose={onClose}
     >
       <SelectField
@@ -113,7 +112,7 @@ function TakeSheet({ lead, onClose }: SheetProps) {
 
 function DeleteSheet({ lead, onDelete, onClose }: SheetProps & { onDelete: () => Promise<void> }) {
   const { t } = useWords();
-  const { busy, error, run } = useAttempt();
+  const { busy, failure, run } = useAction(onDelete);
   return (
     <ConfirmSheet
       visible
@@ -122,8 +121,8 @@ function DeleteSheet({ lead, onDelete, onClose }: SheetProps & { onDelete: () =>
       message={t('leads.deleteMessage', { name: lead.name })}
       confirmLabel={t('leads.delete')}
       busy={busy}
-      error={error}
-      onConfirm={() => run(onDelete)}
+      error={failure}
+      onConfirm={run}
       onClose={onClose}
     />
   );

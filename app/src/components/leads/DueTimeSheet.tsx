@@ -3,9 +3,8 @@ import { formatClock, shiftDay, toInstant, zoneOf } from '@clinic-crm/core/time'
 import { useState, type ReactNode } from 'react';
 
 import { Chip, ChipRow, ConfirmSheet, MomentField } from '@/components/common';
-import { useNow } from '@/hooks/clock';
-import { useAttempt } from '@/hooks/leads/useAttempt';
-import { useDirectory } from '@/hooks/sync';
+import { useAction } from '@/hooks/forms/useAction';
+import { useDirectory, useSyncEngine } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 
 const OPENING_TIME = '09:00';
@@ -32,8 +31,8 @@ interface DueTimeSheetProps {
 export function DueTimeSheet({ label, initial, onConfirm, children, ...sheet }: DueTimeSheetProps) {
   const { t } = useWords();
   const { timeZone } = useDirectory().clinic;
-  const now = useNow();
-  const { busy, error, run } = useAttempt();
+  const now = useSyncEngine().now();
+  const { busy, failure, run } = useAction(onConfirm);
   const zone = zoneOf(timeZone);
   const today = zone.dayOf(now);
   const momentOn = (day: Day, clock: string) =>
@@ -43,10 +42,10 @@ export function DueTimeSheet({ label, initial, onConfirm, children, ...sheet }: 
     initial ?? momentOn(shiftDay(today, 1), OPENING_TIME)
   );
   const [tried, setTried] = useState(false);
-  const confirm = () => (at ? run(() => onConfirm(at)) : setTried(true));
+  const confirm = () => (at ? run(at) : setTried(true));
 
   return (
-    <ConfirmSheet visible busy={busy} error={error} onConfirm={confirm} {...sheet}>
+    <ConfirmSheet visible busy={busy} error={failure} onConfirm={confirm} {...sheet}>
       {children}
       <ChipRow wrap>
         {SHORTCUTS.map(([words, days]) => {

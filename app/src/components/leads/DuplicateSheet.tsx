@@ -17,7 +17,7 @@ interface DuplicateSheetProps {
   onOpen: (lead: Lead) => unknown;
   onSaveAnyway: () => unknown;
   /** Offered to admins only. */
-  onMerge?: (kept: Lead) => unknown;
+  onMerge?: (kept: Lead) => Promise<unknown>;
   onClose: () => void;
   error?: string;
 }

@@ -17,7 +17,7 @@ import { INTERACTION_ICONS } from './leadIcons';
 export function InteractionSheet({ leadId, onClose }: { leadId: string; onClose: () => void }) {
   const { t, terms } = useWords();
   const { timeZone } = useDirectory().clinic;
-  const { control, busy, error, hasText, save } = useInteractionForm(leadId, onClose);
+  const { control, busy, failure, hasText, save } = useInteractionForm(leadId, onClose);
   const types = LOGGED_TYPES.map(type => ({
     value: type,
     label: terms.interaction[type],
@@ -25,7 +25,7 @@ export function InteractionSheet({ leadId, onClose }: { leadId: string; onClose:
   }));
   const footer = (
     <>
-      {error ? <Banner tone="danger" message={error} /> : null}
+      {failure ? <Banner tone="danger" message={failure} /> : null}
       <ActionButton label={t('common.save')} busy={busy} onPress={save} />
     </>
   );

@@ -1,5 +1,5 @@
 import { isOpenStage } from '@clinic-crm/core/leads';
-import { formatMoment, zoneOf } from '@clinic-crm/core/time';
+import { formatMoment } from '@clinic-crm/core/time';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -13,13 +13,14 @@ import {
   type IconName,
   type LabelledAction,
 } from '@/components/common';
-import { useNow } from '@/hooks/clock';
+import { useToday } from '@/hooks/time/useToday';
 import type { LeadDetail } from '@/hooks/leads/useLeadDetail';
 import { useNames } from '@/hooks/leads/useNames';
 import { useScreenNavigation } from '@/hooks/navigation';
 import { useDirectory } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
+import { daysInStage } from '@/utils/daysInStage';
 import { space, usePalette } from '@/theme';
 
 import { PendingMark } from './LeadMarks';
@@ -38,7 +39,7 @@ export function LeadSummary({ lead, detail }: LeadSummaryProps) {
   const palette = usePalette();
   const { stage, scheduledAt } = lead;
   const owner = memberName(lead.ownerId);
-  const days = Math.max(0, zoneOf(clinic.timeZone).daysBetween(lead.stageChangedAt, useNow()));
+  const days = daysInStage(lead, clinic.timeZone, useToday());
   const appointment =
     stage === 'scheduled' && scheduledAt && formatMoment(scheduledAt, clinic.timeZone, language);
   const standing = appointment || lead.lossReason || t('leads.daysInStage', { count: days });

@@ -2,7 +2,7 @@ import type { Lead } from '@clinic-crm/core/model';
 import { foldText } from '@clinic-crm/core/text';
 
 import { Banner, ConfirmSheet } from '@/components/common';
-import { useAttempt } from '@/hooks/leads/useAttempt';
+import { useAction } from '@/hooks/forms/useAction';
 import { useIsOnline } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 
@@ -12,14 +12,14 @@ interface MergeSheetProps {
   kept: Lead;
   absorbedName: string;
   /** A rejection is shown in the sheet. */
-  onMerge: () => unknown;
+  onMerge: () => Promise<unknown>;
   onClose: () => void;
 }
 
 export function MergeSheet({ kept, absorbedName, onMerge, onClose }: MergeSheetProps) {
   const { t } = useWords();
   const isOnline = useIsOnline();
-  const { busy, error, run } = useAttempt();
+  const { busy, failure, run } = useAction(onMerge);
   return (
     <ConfirmSheet
       visible
@@ -28,8 +28,8 @@ export function MergeSheet({ kept, absorbedName, onMerge, onClose }: MergeSheetP
       confirmLabel={t('leads.merge')}
       disabled={!isOnline}
       busy={busy}
-      error={error}
-      onConfirm={() => run(onMerge)}
+      error={failure}
+      onConfirm={run}
       onClose={onClose}
     >
       <LeadRow lead={kept} />

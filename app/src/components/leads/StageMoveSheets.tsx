@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceRow, ConfirmSheet, OptionSheet } from '@/components/common';
-import { useAttempt } from '@/hooks/leads/useAttempt';
+import { useAction } from '@/hooks/forms/useAction';
 import type { StageMove } from '@/hooks/leads/useStageMove';
 import { useDirectory } from '@/hooks/sync';
 import { useWords } from '@/i18n';
@@ -47,8 +47,8 @@ export function StageMoveSheets({ move }: { move: StageMove }) {
 function LossReasonSheet({ lead, move }: { lead: VisibleLead; move: StageMove }) {
   const { t } = useWords();
   const { lossReasons } = useDirectory().clinic;
-  const { busy, error, run } = useAttempt();
   const [lossReason, setLossReason] = useState<string>();
+  const { busy, failure, run } = useAction(() => move.commit(lead, { stage: 'lost', lossReason }));
   return (
     <ConfirmSheet
       visible
@@ -57,8 +57,8 @@ function LossReasonSheet({ lead, move }: { lead: VisibleLead; move: StageMove })
       confirmLabel={t('leads.markLost')}
       disabled={lossReason === undefined}
       busy={busy}
-      error={error}
-      onConfirm={() => run(() => move.commit(lead, { stage: 'lost', lossReason }))}
+      error={failure}
+      onConfirm={run}
       onClose={move.cancel}
     >
       <View role="radiogroup" aria-label={t('leads.lossReason')}>

@@ -7,14 +7,13 @@ import type { InferType } from 'yup';
 import { useSyncEngine } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 
-import { useAttempt } from './useAttempt';
+import { useAction } from '@/hooks/forms/useAction';
 
 const schema = interactionFieldsSchema.shape({ at: instantField().required() });
 
 export function useInteractionForm(leadId: string, onSaved: () => void) {
   const engine = useSyncEngine();
   const { t } = useWords();
-  const { busy, error, run } = useAttempt();
   const [openedAt] = useState(() => engine.now());
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: yupResolver(schema),
@@ -36,11 +35,13 @@ export function useInteractionForm(leadId: string, onSaved: () => void) {
     onSaved();
   };
 
+  const { busy, failure, run } = useAction(save);
+
   return {
     control,
     busy,
-    error,
+    failure,
     hasText: formState.dirtyFields.text === true,
-    save: handleSubmit(values => run(() => save(values))),
+    save: handleSubmit(run),
   };
 }

@@ -13,7 +13,7 @@ import { findDuplicates } from '@/services/replica/leadQueries';
 import { haptics } from '@/utils/haptics';
 
 import { showFailure } from './showFailure';
-import { useAttempt } from './useAttempt';
+import { useAction } from '@/hooks/forms/useAction';
 import { useDuplicateWatch } from './useDuplicateWatch';
 import { useLeadOptions } from './useLeadOptions';
 import { useMerge } from './useMerge';
@@ -68,7 +68,6 @@ export function useLeadForm(subject: LeadFormSubject) {
   const { me } = useDirectory();
   const { members, exams, sources } = useLeadOptions();
   const merge = useMerge();
-  const attempt = useAttempt();
   const { isLeaving, leave } = useExit();
   const [leadId] = useState(() => edited?.id ?? engine.newId());
   const [duplicate, setDuplicate] = useState<{ values: Values; matches: VisibleLead[] }>();
@@ -105,12 +104,15 @@ export function useLeadForm(subject: LeadFormSubject) {
     else await storeAndLeave(values, false);
   };
 
+  const saving = useAction(saveUnlessDuplicate);
+  const savingAnyway = useAction((values: Values) => storeAndLeave(values, true));
+
   const duplicateSheet = duplicate && {
     name: duplicate.values.name,
     matches: duplicate.matches,
-    error: attempt.error,
+    error: savingAnyway.failure,
     onClose: () => setDuplicate(undefined),
-    onSaveAnyway: () => attempt.run(() => storeAndLeave(duplicate.values, true)),
+    onSaveAnyway: () => savingAnyway.busy || savingAnyway.run(duplicate.values),
     onOpen: ({ id }: Lead) => {
       setDuplicate(undefined);
       // Typed notes wait in the form, one step back.
@@ -133,8 +135,8 @@ export function useLeadForm(subject: LeadFormSubject) {
     matches: isLeaving ? [] : matches,
     duplicateSheet: isLeaving ? undefined : duplicateSheet,
     hasUnsavedChanges: formState.isDirty && !isLeaving,
-    busy: attempt.busy || isLeaving,
-    error: attempt.error,
-    save: handleSubmit(values => attempt.run(() => saveUnlessDuplicate(values))),
+    busy: saving.busy || isLeaving,
+    failure: saving.failure,
+    save: handleSubmit(saving.run),
   };
 }

@@ -45,11 +45,11 @@ interface LeadFormProps {
 function LeadForm({ subject, ...frame }: LeadFormProps) {
   const { t } = useWords();
   const form = useLeadForm(subject);
-  const { control, error, duplicateSheet } = form;
+  const { control, failure, duplicateSheet } = form;
   const names = form.matches.map(({ name }) => name).join(', ');
   const footer = (
     <>
-      {error && !duplicateSheet ? <Banner tone="danger" message={error} /> : null}
+      {failure ? <Banner tone="danger" message={failure} /> : null}
       <ActionButton label={t('common.save')} busy={form.busy} onPress={form.save} />
     </>
   );
