@@ -22,7 +22,10 @@ test('a drop stays put while the server is slow, and can be undone', async ({ pa
   ]);
 });
 
-test('a card held at the edge scrolls the board, and drops on a column', async ({ page, clinic }) => {
+test('a card held at the edge scrolls the board, and drops on a column', async ({
+  page,
+  clinic,
+}) => {
   await addLead(clinic.admin, { name: 'Ana Teste' });
   await signIn(page, clinic.admin);
 
@@ -40,8 +43,12 @@ test('a card held at the edge scrolls the board, and drops on a column', async (
     .toMatchObject([{ stage: 'lost', lossReason: 'Price' }]);
 });
 
-test('a finger on a card scrolls both ways, through a windowed column', async ({ page, clinic }) => {
-  for (let number = 1; number <= 60; number++) await addLead(clinic.admin, { name: `Lead ${number}` });
+test('a finger on a card scrolls both ways, through a windowed column', async ({
+  page,
+  clinic,
+}) => {
+  for (let number = 1; number <= 60; number++)
+    await addLead(clinic.admin, { name: `Lead ${number}` });
   await signIn(page, clinic.admin);
   await expect(countOf(page, 'New')).toHaveText('60');
   await expect(cardIn(page, 'Lead 1')).toHaveCount(0);

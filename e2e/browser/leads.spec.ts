@@ -7,7 +7,10 @@ import { addLead, choose, leadsOnServer, press, textbox, typeNewLead } from '../
 const entry = (page: Page, type: string) => page.getByRole('group', { name: type, exact: true });
 const summary = (page: Page) => page.getByRole('group', { name: 'Stage and owner' });
 
-test('the form names each mistake, keeps the typing, and saves every field', async ({ page, clinic }) => {
+test('the form names each mistake, keeps the typing, and saves every field', async ({
+  page,
+  clinic,
+}) => {
   const { exam } = (await clinic.admin.post('/exams', { name: 'Ultrasound' })).body;
   const staff = await clinic.addMember({ role: 'staff' });
   await signIn(page, clinic.admin);
@@ -31,15 +34,17 @@ test('the form names each mistake, keeps the typing, and saves every field', asy
   await press(page, 'Save');
 
   await expect(cardIn(page, 'Inês Araújo')).toBeVisible();
-  await expect.poll(() => leadsOnServer(clinic.admin)).toMatchObject([
-    {
-      phone: '+5531988887777',
-      source: 'referral',
-      examIds: [exam.id],
-      ownerId: staff.memberId,
-      notes: 'Prefers mornings',
-    },
-  ]);
+  await expect
+    .poll(() => leadsOnServer(clinic.admin))
+    .toMatchObject([
+      {
+        phone: '+5531988887777',
+        source: 'referral',
+        examIds: [exam.id],
+        ownerId: staff.memberId,
+        notes: 'Prefers mornings',
+      },
+    ]);
 });
 
 test('staff save a relative anyway, and each lead shows the other', async ({ page, clinic }) => {
@@ -49,7 +54,11 @@ test('staff save a relative anyway, and each lead shows the other', async ({ pag
   await typeNewLead(page, 'Pedro Teste', phone!);
   await expect(page.getByText('Already registered: Ana Teste')).toBeVisible();
   await press(page, 'Save');
-  await expect(page.getByRole('dialog').getByRole('button')).toHaveText([/./, 'Open existing', 'Save anyway']);
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+    /./,
+    'Open existing',
+    'Save anyway',
+  ]);
   await press(page, 'Save anyway');
   await expect(countOf(page, 'New')).toHaveText('2');
 
@@ -61,7 +70,11 @@ test('staff save a relative anyway, and each lead shows the other', async ({ pag
   await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(0);
 });
 
-test('an admin merges from the duplicate sheet, and a colleague follows', async ({ page, clinic, openDevice }) => {
+test('an admin merges from the duplicate sheet, and a colleague follows', async ({
+  page,
+  clinic,
+  openDevice,
+}) => {
   const kept = await addLead(clinic.admin, { name: 'Ana Teste', notes: 'First notes' });
   const colleague = await openDevice(await clinic.addMember({ role: 'staff' }), {
     path: `funnel/lead/${kept.id}`,
@@ -123,7 +136,11 @@ test('a lead is worked from its own screen', async ({ page, context, clinic }) =
     await checkScreen(page, 'lead-history');
     await press(page, 'Undo last move');
     await expect(summary(page).getByRole('heading')).toHaveText('New');
-    await expect(entry(page, 'Stage change')).toHaveText([/Move undone/, /Rescheduled/, /New → Scheduled/]);
+    await expect(entry(page, 'Stage change')).toHaveText([
+      /Move undone/,
+      /Rescheduled/,
+      /New → Scheduled/,
+    ]);
   });
 
   await test.step('add a reminder and edit', async () => {

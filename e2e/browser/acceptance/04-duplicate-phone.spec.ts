@@ -1,7 +1,10 @@
 import { checkScreen, expect, signIn, test } from '../../support/fixtures';
 import { addLead, leadsOnServer, press, typeNewLead } from '../../support/leads';
 
-test('4. the same phone, typed another way, opens the duplicate sheet', async ({ page, clinic }) => {
+test('4. the same phone, typed another way, opens the duplicate sheet', async ({
+  page,
+  clinic,
+}) => {
   await addLead(clinic.admin, { name: 'Ana Teste', phone: '+55 11 91234-5678' });
   await signIn(page, clinic.admin);
 

@@ -64,12 +64,12 @@ function OpenSheet(props: Omit<BottomSheetProps, 'visible'>) {
       onRequestClose={close}
     >
       {Platform.OS === 'ios' && <BlurView intensity={8} style={StyleSheet.absoluteFill} />}
-      <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
       >
         <Animated.View
+          tabIndex={-1}
           style={[
             styles.sheet,
             isWide && styles.wideSheet,
@@ -91,6 +91,8 @@ function OpenSheet(props: Omit<BottomSheetProps, 'visible'>) {
           {bottom && <View style={styles.footer}>{bottom}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* Last, though drawn behind, so that the focus starts on the sheet. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.scrim} />
     </Modal>
   );
 }
@@ -127,7 +129,7 @@ function DiscardQuestion({ onKeep, onDiscard }: Record<'onKeep' | 'onDiscard', (
 
 const useStyles = themedStyles(palette => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
-  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  stage: { flex: 1, zIndex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   wideStage: { justifyContent: 'center', paddingBottom: space.xl },
   sheet: {
     flexShrink: 1,
@@ -138,6 +140,8 @@ const useStyles = themedStyles(palette => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.sheet,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   wideSheet: { borderRadius: radius.sheet, boxShadow: palette.floatingShadow },
   handle: {

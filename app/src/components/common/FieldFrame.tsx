@@ -53,13 +53,13 @@ export const useInputStyles = themedStyles(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.control,
   },
-  focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
+  focused: { borderColor: palette.accent, borderWidth: 2, paddingHorizontal: 13 },
   invalid: { borderColor: palette.danger },
   // The box draws the focus ring, so the browser's own is turned off.
   text: {
     flex: 1,
     minWidth: 0,
-    paddingVertical: space.between,
+    paddingVertical: 11,
     fontFamily: typeface.regular,
     fontSize: 16,
     color: palette.text,

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   titles: { flex: 1, minWidth: 0 },
-  innerTitle: { fontSize: 24, lineHeight: 29 },
+  innerTitle: { fontSize: 22, lineHeight: 27 },
   actions: { flexDirection: 'row', gap: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.between },
 });

@@ -8,6 +8,9 @@ import { FieldFrame } from './FieldFrame';
 import type { Option } from './OptionSheet';
 import { Tappable } from './Tappable';
 
+/** The letters that a narrow phone fits in a row. Past that, each label takes the room it needs. */
+const EVEN_LETTERS = 28;
+
 interface SegmentedControlProps<T> {
   label: string;
   showLabel?: boolean;
@@ -19,6 +22,7 @@ interface SegmentedControlProps<T> {
 export function SegmentedControl<T>(props: SegmentedControlProps<T>) {
   const { label, showLabel, options, value, onChange } = props;
   const styles = useStyles();
+  const fitsEvenly = options.every(option => option.label.length * options.length <= EVEN_LETTERS);
   const control = (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -33,7 +37,7 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>) {
             role="radio"
             aria-checked={selected}
             onPress={choose}
-            style={styles.target}
+            style={[styles.target, fitsEvenly && styles.even]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               <AppText variant="label" tone={selected ? 'onButton' : 'text'} center>
@@ -58,8 +62,8 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.control,
   },
-  // Equal widths while every label fits; a long one takes the room that it needs.
   target: { flexGrow: 1, minWidth: 56, minHeight: TOUCH_TARGET + 2, paddingVertical: space.xs },
+  even: { flexBasis: 0 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 9 },
   selected: { backgroundColor: palette.button },
 }));

@@ -91,7 +91,7 @@ export function SearchField({ label, value, onChange, ...input }: SearchFieldPro
       role="searchbox"
       aria-label={label}
       placeholder={label}
-      icon="search"
+      icon="search-outline"
       value={value}
       onChangeText={onChange}
       autoCorrect={false}

@@ -5,16 +5,18 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import type { DragController } from '@/hooks/funnel/dragController';
 import type { VisibleLead } from '@/services/replica';
+import { space } from '@/theme';
 
 import { LeadCard, useCardFacts } from './LeadCard';
 
 /** The card's top stays this far above the tray, so that it never hides a stage. */
 const TRAY_CLEARANCE = 104;
 
-function placeOf({ current, point, geometry: { board, tray } }: DragController) {
+function placeOf({ current, point, geometry: { board, tray } }: DragController, width: number) {
+  const left = point.x - (current?.grip.x ?? 0) - board.x;
   const top = point.y - (current?.grip.y ?? 0);
   return {
-    x: point.x - (current?.grip.x ?? 0) - board.x,
+    x: Math.max(space.sm, Math.min(left, board.width - width - space.sm)),
     y: Math.min(top, (tray?.y ?? Infinity) - TRAY_CLEARANCE) - board.y,
   };
 }
@@ -29,8 +31,11 @@ interface LiftedCardProps {
 /** The copy of a card that follows the finger. */
 export function LiftedCard({ drag, lead, today, width }: LiftedCardProps) {
   const facts = useCardFacts(lead, today);
-  const place = useSharedValue(placeOf(drag));
-  useEffect(() => drag.subscribe(() => drag.current && place.set(placeOf(drag))), [drag, place]);
+  const place = useSharedValue(placeOf(drag, width));
+  useEffect(
+    () => drag.subscribe(() => drag.current && place.set(placeOf(drag, width))),
+    [drag, place, width]
+  );
   const following = useAnimatedStyle(() => {
     const { x, y } = place.get();
     return { transform: [{ translateX: x }, { translateY: y }, { rotate: '-3deg' }] };

@@ -44,7 +44,8 @@ export function LeadSummary({ lead, detail }: LeadSummaryProps) {
     stage === 'scheduled' && scheduledAt && formatMoment(scheduledAt, clinic.timeZone, language);
   const standing = appointment || lead.lossReason || t('leads.daysInStage', { count: days });
   // WhatsApp gives its leads to an admin, so one that no member has changed is nobody's yet.
-  const canTake = lead.origin === 'whatsapp' && (lead.ownerId !== me.id || lead.updatedBy === null);
+  const isTakeable = lead.ownerId !== me.id || lead.updatedBy === null;
+  const canTake = lead.origin === 'whatsapp' && isOpenStage(stage) && isTakeable;
   const button = (label: string, onPress: () => void) => (
     <ActionButton variant="secondary" size="small" label={label} onPress={onPress} />
   );

@@ -35,7 +35,7 @@ export function FunnelScreen({ navigation }: ScreenProps<'Funnel'>) {
       width="full"
       title={t('funnel.title')}
       subtitle={<SyncStatusLine />}
-      actions={<RoundButton icon="search" label={t('funnel.search')} onPress={search} />}
+      actions={<RoundButton icon="search-outline" label={t('funnel.search')} onPress={search} />}
     >
       <BoardFilterRow filters={board.filters} onChange={board.filter} />
       {columns?.some(({ count }) => count > 0) ? (
