@@ -56,7 +56,7 @@ export class XmlParts {
 
   async visit(part: string, { open, close, isDone }: XmlVisitor): Promise<void> {
     const xml = await this.unpack(part);
-    const parser = new SaxesParser({ position: false });
+    const parser = new SaxesParser({ xmlns: false, position: false });
     const localName = (name: string) => name.slice(name.indexOf(':') + 1);
     let text = '';
     let depth = 0;
