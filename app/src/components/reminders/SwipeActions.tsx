@@ -6,6 +6,14 @@ import { AppText, Icon } from '@/components/common';
 import { useWords } from '@/i18n';
 import { radius, space, themedStyles } from '@/theme';
 
+// The library's types leave out the two children that it requires.
+declare module 'react-native-swipe-list-view' {
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- merging needs the same parameter
+  interface IPropsSwipeRow<T> {
+    children: [hidden: ReactNode, visible: ReactNode];
+  }
+}
+
 /** How far a row slides, and how far it must go to count. */
 const REACH = 150;
 const COMMIT = 90;
