@@ -1,0 +1,112 @@
+import { closeSync, openSync } from 'node:fs';
+
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type TransactionSettings,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+import type { Connection, DatabaseAddress } from './connection';
+import { columnsOf, insertSql } from './insertSql';
+import type { Tables } from './schema';
+
+type SqliteAddress = Exclude<DatabaseAddress, { kind: 'postgres' }>;
+
+const LOCK_WAIT_MS = 5000;
+
+/** Takes the write lock at the start, since a lock upgraded midway cannot wait for another process. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+/** SQLite can roll back a change of schema, though Kysely assumes that it cannot. */
+class AtomicSchemaAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function dialectFor(database: SqliteDatabase): SqliteDialect {
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new LockingDriver({ database }),
+    createAdapter: () => new AtomicSchemaAdapter(),
+  });
+}
+
+function openHandle(address: SqliteAddress, readonly: boolean): Sqlite.Database {
+  if (address.kind === 'memory') {
+    const { bytes } = address;
+    return new Sqlite(bytes && Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+  }
+  if (readonly) return new Sqlite(address.path, { readonly, timeout: LOCK_WAIT_MS });
+
+  // SQLite gives its journal the permissions of this file.
+  closeSync(openSync(address.path, 'a', 0o600));
+  const handle = new Sqlite(address.path, { timeout: LOCK_WAIT_MS });
+  handle.pragma('journal_mode = WAL');
+  handle.pragma('synchronous = FULL');
+  handle.pragma('secure_delete = ON');
+  // The journal shrinks back after a large import.
+  handle.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
+  return handle;
+}
+
+/** Never waits for a reader: that would stop the whole process. */
+function emptyJournal(handle: Sqlite.Database): boolean {
+  handle.pragma('busy_timeout = 0');
+  try {
+    return handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } finally {
+    handle.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
+  }
+}
+
+export function connectSqlite(address: SqliteAddress, readonly: boolean): Connection {
+  const handle = openHandle(address, readonly);
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 300,
+    memoMethod: source => handle.prepare(source),
+  });
+  const db = new Kysely<Tables>({
+    dialect: dialectFor({
+      prepare: source => statements.memo(source),
+      close: () => handle.close(),
+    }),
+  });
+  const betweenTransactions = <T>(work: () => T) =>
+    db.connection().execute(() => Promise.resolve(work()));
+
+  return {
+    engine: 'sqlite',
+    db,
+    async saveRows(target, batches) {
+      for (const batch of batches) {
+        const columns = columnsOf(batch);
+        const source = insertSql(batch, `values (${columns.map(() => '?').join(', ')})`);
+        for (const row of batch.rows) {
+          const values = columns.map(column => row[column]);
+          await target.executeQuery(CompiledQuery.raw(source, values));
+        }
+      }
+    },
+    address: () =>
+      betweenTransactions(() =>
+        address.kind === 'file' ? address : { kind: 'memory', bytes: handle.serialize() }
+      ),
+    scrub: () => betweenTransactions(() => emptyJournal(handle)),
+    async close() {
+      await betweenTransactions(() => undefined);
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,173 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { CompiledQuery } from 'kysely';
+
+import type { Instant } from '@clinic-crm/core/model';
+import { Refusal } from '@clinic-crm/core/problems';
+
+import type { Head } from './clinicReader';
+import { ClinicWrite, type Announcement } from './clinicWrite';
+import type { Connection } from './connection';
+import type { Db, Row } from './schema';
+import { earlierOutcome, refusalOutcome, type Author, type LoggedOutcome } from './writeLog';
+
+export interface WriteJob<Answer = unknown> {
+  author?: Author;
+  run(tx: ClinicWrite): Promise<{ receipt?: unknown; answer: Answer }>;
+  /** Answers for a key that was already applied. Without it, the author's key is ignored. */
+  replay?(tx: ClinicWrite, receipt: unknown): Promise<Answer>;
+}
+
+export interface QueueOptions {
+  now(): Instant;
+  announce(clinicId: string, announcements: Announcement[]): void;
+}
+
+interface Waiting {
+  job: WriteJob;
+  resolve: (answer: unknown) => void;
+  reject: (error: unknown) => void;
+}
+
+/** What one job came to. Its caller hears of it only after the commit. */
+interface Attempt {
+  settle(): void;
+  /** Set when it takes a place in the log. */
+  outcome?: LoggedOutcome;
+  applied?: boolean;
+}
+
+/** Under PostgreSQL's 64 savepoints per transaction, past which every reader slows down. */
+const MAX_GROUP = 32;
+const SAVEPOINT = CompiledQuery.raw('savepoint job');
+const UNDO_JOB = CompiledQuery.raw('rollback to savepoint job');
+
+const keyOf = (job: WriteJob) => (job.replay ? job.author?.key : undefined);
+
+/**
+ * Runs each clinic's writes one after another. Those that are waiting together share a
+ * transaction, and so one flush to disk; each has a savepoint, so that it fails alone.
+ */
+export class WriteQueue {
+  private readonly waiting = new Map<string, Waiting[]>();
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly options: QueueOptions
+  ) {}
+
+  submit<Answer>(clinicId: string, job: WriteJob<Answer>): Promise<Answer> {
+    return new Promise((resolve, reject) => {
+      const entry = { job, resolve: resolve as Waiting['resolve'], reject };
+      const queue = this.waiting.get(clinicId);
+      if (queue) queue.push(entry);
+      else void this.drain(clinicId, [entry]);
+    });
+  }
+
+  private async drain(clinicId: string, queue: Waiting[]): Promise<void> {
+    this.waiting.set(clinicId, queue);
+    while (queue.length > 0) {
+      // Requests that have already arrived get to join the group.
+      await nextTurn();
+      const group = takeGroup(queue);
+      try {
+        const { attempts, announcements } = await this.connection.db
+          .transaction()
+          .execute(transaction => this.runGroup(transaction, clinicId, group));
+        for (const attempt of attempts) attempt.settle();
+        this.options.announce(clinicId, announcements);
+      } catch (error) {
+        for (const { reject } of group) reject(error);
+      }
+    }
+    this.waiting.delete(clinicId);
+  }
+
+  private async runGroup(transaction: Db, clinicId: string, group: Waiting[]) {
+    let head = await this.lockHead(transaction, clinicId);
+    const attempts: Attempt[] = [];
+    const announcements: Announcement[] = [];
+    const log: Row<'writes'>[] = [];
+
+    for (const entry of group) {
+      const tx = new ClinicWrite(this.connection, transaction, head, this.options.now());
+      const attempt = await attemptJob(transaction, tx, entry);
+      attempts.push(attempt);
+      if (attempt.applied) announcements.push(...announcementsOf(tx));
+      if (attempt.outcome) {
+        log.push(logRow(tx, entry.job, attempt.outcome));
+        head = tx.headAfter();
+      }
+    }
+    if (log.length > 0) {
+      await this.connection.saveRows(transaction, [
+        { table: 'writes', rows: log, replace: false },
+        { table: 'clinicHeads', rows: [head], replace: true },
+      ]);
+    }
+    return { attempts, announcements };
+  }
+
+  /** Makes other processes wait. SQLite's transaction has already locked the whole file. */
+  private async lockHead(transaction: Db, clinicId: string): Promise<Head> {
+    const query = transaction
+      .selectFrom('clinicHeads')
+      .selectAll()
+      .where('clinicId', '=', clinicId);
+    const locking = this.connection.engine === 'postgres' ? query.forUpdate() : query;
+    const founding = { clinicId, seq: 0, anchor: '', directoryAnchor: '' };
+    return (await locking.executeTakeFirst()) ?? founding;
+  }
+}
+
+/** A group's log is written at its end, so a retry must wait for the group after its original. */
+function takeGroup(queue: Waiting[]): Waiting[] {
+  const keys = queue.slice(0, MAX_GROUP).map(({ job }) => keyOf(job));
+  const retry = keys.findIndex((key, index) => key !== undefined && keys.indexOf(key) < index);
+  return queue.splice(0, retry === -1 ? MAX_GROUP : retry);
+}
+
+async function attemptJob(transaction: Db, tx: ClinicWrite, entry: Waiting): Promise<Attempt> {
+  const { job, resolve, reject } = entry;
+  const key = keyOf(job);
+  let isFirstUseOfKey = false;
+  await transaction.executeQuery(SAVEPOINT);
+  try {
+    if (job.author && key !== undefined) {
+      const earlier = await earlierOutcome(tx, job.author, key);
+      if (earlier) {
+        const answer = await job.replay?.(tx, earlier.receipt);
+        return { settle: () => resolve(answer) };
+      }
+      isFirstUseOfKey = true;
+    }
+    const { receipt, answer } = await job.run(tx);
+    const applied = tx.changedTables.size > 0;
+    const outcome = applied || isFirstUseOfKey ? { receipt } : undefined;
+    return { settle: () => resolve(answer), outcome, applied };
+  } catch (error) {
+    await transaction.executeQuery(UNDO_JOB).catch(() => {
+      // The whole transaction is lost (a full disk, a dropped connection), and this is why.
+      throw error;
+    });
+    const isFinal = isFirstUseOfKey && error instanceof Refusal && error.status < 429;
+    return { settle: () => reject(error), outcome: isFinal ? refusalOutcome(error) : undefined };
+  }
+}
+
+const announcementsOf = ({ announcements }: ClinicWrite): Announcement[] =>
+  announcements.length > 0 ? announcements : [['clinic:changed', {}]];
+
+function logRow(tx: ClinicWrite, job: WriteJob, outcome: LoggedOutcome): Row<'writes'> {
+  return {
+    clinicId: tx.clinicId,
+    seq: tx.seq,
+    anchor: tx.anchor,
+    at: tx.now,
+    memberId: job.author?.memberId ?? null,
+    key: keyOf(job) ?? null,
+    action: job.author?.action ?? null,
+    outcome: JSON.stringify(outcome),
+  };
+}

@@ -1,0 +1,62 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { parseInput } from '@clinic-crm/core/schemas';
+
+import type { Services, Unscoped } from '../services';
+
+import { admit } from './access';
+import { acceptBodies } from './bodies';
+import { requestLanguage } from './errors';
+import type { Access, Grants, Route } from './route';
+
+function parsedInputs({ params, query, body, bodyKind = 'json' }: Route, request: FastifyRequest) {
+  const isParsed = bodyKind === 'json' || bodyKind === 'form';
+  const inputs: Record<string, unknown> = {};
+  if (params) inputs.params = parseInput(params, request.params);
+  if (query) inputs.query = parseInput(query, request.query);
+  if (body && isParsed) inputs.body = parseInput(body, request.body ?? {});
+  return inputs;
+}
+
+function mountRoute(scope: FastifyInstance, route: Route, services: Services, unscoped: Unscoped) {
+  const { method, url, bodyLimit, answer, status = 200 } = route;
+  scope.route({
+    method,
+    url,
+    bodyLimit,
+    config: { route },
+    schema: answer && { response: { [status]: answer } },
+    // After the rate limit, and before any of the body is read.
+    preParsing: async request => {
+      request.setDecorator('grant', await admit(request, route.access, services, unscoped));
+    },
+    handler: async (request, reply) => {
+      reply.code(status).header('cache-control', 'no-store');
+      return await route.handle({
+        ...request.getDecorator<Grants[Access]>('grant'),
+        ...parsedInputs(route, request),
+        language: requestLanguage(request),
+        request,
+        reply,
+      });
+    },
+  });
+}
+
+export async function mountRoutes(
+  app: FastifyInstance,
+  routes: Route[],
+  services: Services,
+  unscoped: Unscoped
+): Promise<void> {
+  app.decorateRequest('grant');
+  const kindOf = (route: Route) => route.bodyKind ?? 'json';
+  for (const kind of new Set(routes.map(kindOf))) {
+    await app.register(async scope => {
+      await acceptBodies(scope, kind);
+      for (const route of routes) {
+        if (kindOf(route) === kind) mountRoute(scope, route, services, unscoped);
+      }
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type { RouteGroup } from '../http/route';
+
+export const importRoutes: RouteGroup = () => [];

@@ -1,0 +1,149 @@
+import type { LeadRows, Outcome } from '@clinic-crm/core/leads';
+import type { Interaction, Lead, Reminder, StageMove } from '@clinic-crm/core/model';
+import { isDuplicate, phoneTail } from '@clinic-crm/core/phones';
+
+import { inChunks } from '../db/chunks';
+import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
+import type { NewRow } from '../db/clinicWrite';
+import { toFlag } from '../db/columns';
+import type { Row } from '../db/schema';
+
+export const toLead = ({ doc }: Pick<Row<'leads'>, 'doc'>): Lead => JSON.parse(doc) as Lead;
+
+export function toInteraction(row: Omit<Row<'interactions'>, 'seq'>): Interaction {
+  const { id, clinicId, leadId, memberId, type, text, at } = row;
+  const move = row.move === null ? null : (JSON.parse(row.move) as StageMove);
+  return { id, clinicId, leadId, memberId, type, text, at, move };
+}
+
+export function toReminder(row: Omit<Row<'reminders'>, 'seq'>): Reminder {
+  const { id, clinicId, leadId, memberId, kind, dueAt, status, notifiedAt } = row;
+  const automatic = row.automatic === 1;
+  return { id, clinicId, leadId, memberId, kind, dueAt, status, notifiedAt, automatic };
+}
+
+const leadRow = (lead: Lead): NewRow<'leads'> => ({
+  id: lead.id,
+  deleted: toFlag(lead.deleted),
+  ownerId: lead.ownerId,
+  stage: lead.stage,
+  phoneTail: lead.phone === null || lead.deleted ? null : phoneTail(lead.phone),
+  createdAt: lead.createdAt,
+  doc: JSON.stringify(lead),
+});
+
+const interactionRow = (interaction: Interaction): NewRow<'interactions'> => ({
+  ...interaction,
+  move: interaction.move && JSON.stringify(interaction.move),
+});
+
+const reminderRow = (reminder: Reminder): NewRow<'reminders'> => ({
+  ...reminder,
+  automatic: toFlag(reminder.automatic),
+});
+
+/** The leads with these ids that the server still holds, soft-deleted ones included. */
+export async function leadsWithIds(reader: ClinicReader, ids: readonly string[]): Promise<Lead[]> {
+  const rows = await inChunks(ids, chunk =>
+    reader.select('leads').select('doc').where('id', 'in', chunk).execute()
+  );
+  return rows.map(toLead);
+}
+
+/** Undefined for a lead that is deleted, merged or erased. */
+export async function findLead(reader: ClinicReader, id: string): Promise<Lead | undefined> {
+  const [lead] = await leadsWithIds(reader, [id]);
+  return lead?.deleted ? undefined : lead;
+}
+
+export async function remindersOf(
+  reader: ClinicReader,
+  leadIds: readonly string[]
+): Promise<Reminder[]> {
+  const rows = await inChunks(leadIds, chunk =>
+    reader.select('reminders').selectAll().where('leadId', 'in', chunk).execute()
+  );
+  return rows.map(toReminder);
+}
+
+export async function loadLeadRows(
+  reader: ClinicReader,
+  id: string
+): Promise<LeadRows | undefined> {
+  const lead = await findLead(reader, id);
+  return lead && { lead, reminders: await remindersOf(reader, [id]) };
+}
+
+/** Which of these ids were a lead's that is now deleted, merged or erased. None may be used again. */
+export async function removedLeadIds(
+  reader: ClinicReader,
+  ids: readonly string[]
+): Promise<Set<string>> {
+  const rows = await inChunks(ids, chunk =>
+    reader
+      .select('removals')
+      .select('id')
+      .where('type', '=', 'lead')
+      .where('id', 'in', chunk)
+      .execute()
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+export async function leadsWithTails(
+  reader: ClinicReader,
+  tails: readonly string[]
+): Promise<Lead[]> {
+  const rows = await inChunks([...new Set(tails)], chunk =>
+    reader.select('leads').select('doc').where('phoneTail', 'in', chunk).execute()
+  );
+  return rows.map(toLead);
+}
+
+/** Newest first. */
+export async function findDuplicates(
+  reader: ClinicReader,
+  person: Pick<Lead, 'name' | 'phone'>
+): Promise<Lead[]> {
+  if (person.phone === null) return [];
+  const candidates = await leadsWithTails(reader, [phoneTail(person.phone)]);
+  return candidates
+    .filter(lead => isDuplicate(lead, person))
+    .sort((one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt));
+}
+
+const lastOfEach = <T extends { id: string }>(rows: T[]): T[] => [
+  ...new Map(rows.map(row => [row.id, row])).values(),
+];
+
+/**
+ * Stores any number of outcomes in a few statements. Where a row comes twice, the last one wins.
+ * A lead's run of edits is left as it is unless one is given.
+ */
+export async function saveOutcomes(
+  tx: ClinicWrite,
+  outcomes: readonly Outcome[],
+  columns: Pick<NewRow<'leads'>, 'editRun'> = {}
+): Promise<void> {
+  const removedIds = new Set(outcomes.flatMap(outcome => outcome.removedReminderIds));
+  const reminders = lastOfEach(outcomes.flatMap(outcome => outcome.reminders));
+  await inChunks([...removedIds], ids => tx.delete('reminders').where('id', 'in', ids).execute());
+  await tx.upsertMany({
+    leads: lastOfEach(outcomes.map(({ lead }) => lead)).map(lead => ({
+      ...leadRow(lead),
+      ...columns,
+    })),
+    interactions: lastOfEach(outcomes.flatMap(outcome => outcome.interactions)).map(interactionRow),
+    reminders: reminders.filter(({ id }) => !removedIds.has(id)).map(reminderRow),
+    removals: [...removedIds].map(id => ({ type: 'reminder', id, reason: 'deleted', into: null })),
+  });
+}
+
+export function announceOutcome(
+  tx: ClinicWrite,
+  { lead, interactions }: Outcome,
+  event: 'lead:created' | 'lead:changed'
+): void {
+  tx.announce(event, { leadId: lead.id });
+  if (interactions.length > 0) tx.announce('interaction:added', { leadId: lead.id });
+}

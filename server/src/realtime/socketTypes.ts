@@ -1,0 +1,22 @@
+import type { Server, Socket } from 'socket.io';
+
+import type { ClientEvents, ServerEvents } from '@clinic-crm/core/sync';
+
+interface SocketData {
+  sessionId: string;
+  clinicId: string;
+  memberId: string;
+}
+
+/** Between server processes. */
+interface PeerEvents {
+  viewers: (room: string, answer: (memberIds: string[]) => void) => void;
+}
+
+export type SocketServer = Server<ClientEvents, ServerEvents, PeerEvents, SocketData>;
+export type DeviceSocket = Socket<ClientEvents, ServerEvents, PeerEvents, SocketData>;
+
+export const clinicRoom = (clinicId: string) => `clinic:${clinicId}`;
+export const memberRoom = (memberId: string) => `member:${memberId}`;
+export const sessionRoom = (sessionId: string) => `session:${sessionId}`;
+export const leadRoom = (clinicId: string, leadId: string) => `lead:${clinicId}:${leadId}`;
