@@ -21,6 +21,10 @@ jest.mock('expo-linking', () => ({
   createURL: path => `cliniccrm://${path.replace(/^\//, '')}`,
   openSettings: jest.fn(async () => undefined),
 }));
+jest.mock(
+  'expo-notifications',
+  () => require('@/__tests__/support/phoneNotifications').expoNotifications
+);
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
