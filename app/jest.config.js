@@ -1,4 +1,5 @@
 const project = platform => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
