@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Panel, RoundButton, Tappable } from '@/components/common';
+import { PendingMark } from '@/components/leads/LeadMarks';
 import { useWords } from '@/i18n';
 import type { ListedReminder } from '@/services/replica/reminderQueries';
 import { space } from '@/theme';
@@ -48,11 +49,7 @@ export const ReminderRow = memo(function ReminderRow(props: ReminderRowProps) {
               <AppText variant="label" tone={group === 'overdue' ? 'danger' : 'text'}>
                 {due}
               </AppText>
-              {pending === 1 && (
-                <AppText variant="caption" weight="bold" tone="warning">
-                  {t('reminders.pending')}
-                </AppText>
-              )}
+              {pending === 1 && <PendingMark />}
             </View>
             {kind === 'appointment' && scheduledAt !== null && (
               <AppText variant="caption" tone="muted">

@@ -91,7 +91,7 @@ function useReminderActions(timeZone: string) {
 
       haptics.tap();
       submit(changes).then(
-        () => showToast({ message, action: { label: t('reminders.undo'), onPress: undo } }),
+        () => showToast({ message, action: { label: t('leads.undo'), onPress: undo } }),
         fail
       );
     },

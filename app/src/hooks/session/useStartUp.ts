@@ -3,9 +3,9 @@ import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useLayoutEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-import { followLocale } from '@/i18n';
+import { currentLanguage, followLocale } from '@/i18n';
 import { session } from '@/services/session';
 import { restoreAppearance } from '@/store/appearance';
 import { connectServices } from '@/store/connectServices';
@@ -20,7 +20,11 @@ export function useStartUp(): boolean {
   const { status } = useSession();
   const isReady = status !== 'starting' && (fontsLoaded || fontError !== null);
 
-  useLayoutEffect(() => followLocale(locale), [locale]);
+  useLayoutEffect(() => {
+    followLocale(locale);
+    // Screen readers choose their voice by it.
+    if (Platform.OS === 'web') document.documentElement.lang = currentLanguage();
+  }, [locale]);
 
   useEffect(() => {
     const disconnect = connectServices();

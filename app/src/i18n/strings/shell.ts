@@ -6,7 +6,6 @@ export const shellStrings = {
   tabReminders: ['Reminders', 'Lembretes'],
   tabDashboard: ['Dashboard', 'Painel'],
   tabSettings: ['Settings', 'Ajustes'],
-  retry: ['Retry', 'Tentar de novo'],
   timeout: ['The server took too long to answer.', 'O servidor demorou demais para responder.'],
   unreachable: [
     'This needs a connection to the server. Check yours and try again.',

@@ -21,7 +21,7 @@ export const offerRetry = ({ message }: ApiFailure) =>
     showToast({
       tone: 'error',
       message,
-      action: { label: translate('shell.retry'), onPress: () => resolve(true) },
+      action: { label: translate('common.retry'), onPress: () => resolve(true) },
       onGone: () => resolve(false),
     });
   });
