@@ -3,15 +3,16 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { fromRoot, runExpo } from './lib/expo.mjs';
+import { runExpo } from './lib/expo.mjs';
+import { root } from './lib/steps.mjs';
 
 // A copy, so that a developer's own app/ios and app/android stay as they are.
-const scratch = fromRoot('.cache/native');
+const scratch = join(root, '.cache/native');
 const read = path => readFileSync(join(scratch, 'app', path), 'utf8');
 
 function generateProjects() {
   for (const path of ['package.json', 'app/package.json', 'app/app.config.js', 'app/assets']) {
-    cpSync(fromRoot(path), join(scratch, path), { recursive: true });
+    cpSync(join(root, path), join(scratch, path), { recursive: true });
   }
   runExpo(['prebuild', '--no-install'], {
     cwd: join(scratch, 'app'),

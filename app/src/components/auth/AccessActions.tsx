@@ -19,7 +19,7 @@ export function AccessActions({ unchangedMessage, children }: AccessActionsProps
     <>
       <FailureBanner message={retry.failure} />
       {retry.done && <Banner tone="warning" message={unchangedMessage} />}
-      <ActionButton label={t('shell.retry')} busy={retry.busy} onPress={() => retry.run()} />
+      <ActionButton label={t('common.retry')} busy={retry.busy} onPress={() => retry.run()} />
       {children}
       <ActionButton variant="secondary" label={t('auth.signOut')} onPress={signOut} />
     </>

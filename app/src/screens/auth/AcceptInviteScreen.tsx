@@ -49,7 +49,7 @@ function InviteForm({ code }: { code: string }) {
   const { preview, form } = useInvite(code);
   if (preview.isPending) return <SkeletonList count={2} />;
   if (preview.isError) {
-    const action = { label: t('shell.retry'), onPress: () => void preview.refetch() };
+    const action = { label: t('common.retry'), onPress: () => void preview.refetch() };
     return <Banner tone="danger" message={describeError(preview.error)} action={action} />;
   }
 
