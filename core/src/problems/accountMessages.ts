@@ -10,6 +10,7 @@ export const accountMessages = {
     'Muitas senhas incorretas. Tente de novo em {minutes} min.',
   ],
   email_taken: ['This email already has an account.', 'Este e-mail já tem uma conta.'],
+  no_such_account: ['No account has this email.', 'Nenhuma conta tem este e-mail.'],
   already_member: ['This person is already on the team.', 'Esta pessoa já faz parte da equipe.'],
   link_invalid: [
     'This link has expired or was already used. Ask for a new one.',
@@ -23,10 +24,12 @@ export const accountMessages = {
     'This account belongs to another clinic.',
     'Esta conta pertence a outra clínica.',
   ],
+  invite_for_other: ['This invite is for another email.', 'Este convite é para outro e-mail.'],
   account_gone: [
     'This person no longer has an account here. Send a new invite.',
     'Esta pessoa não tem mais conta aqui. Envie um novo convite.',
   ],
+  member_deactivated: ['Reactivate this member first.', 'Reative este membro primeiro.'],
   last_admin: [
     'A clinic needs an active admin. Make someone else an admin first.',
     'A clínica precisa de um administrador ativo. Antes, torne outra pessoa administradora.',

@@ -17,6 +17,11 @@ export interface Session extends Pick<
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('hex');
 
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** Sessions last used before this have expired. */
+export const idleSince = (now: Instant): Instant => shiftInstant(now, -SESSION_IDLE_MS);
+
 /** Returns the token, of which only a hash is stored. */
 export async function openSession(
   db: Db,
@@ -24,7 +29,7 @@ export async function openSession(
   now: Instant,
   device: { id?: string; name?: string } = {}
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({
@@ -58,7 +63,7 @@ export async function findSession(
     .select(['m.clinicId', 'm.id as memberId', 'm.role', 'c.subscriptionStatus'])
     .where('s.tokenHash', '=', hashToken(token))
     .executeTakeFirst();
-  if (!row || row.lastUsedAt < shiftInstant(now, -SESSION_IDLE_MS)) return undefined;
+  if (!row || row.lastUsedAt < idleSince(now)) return undefined;
 
   const { lastUsedAt, clinicId, memberId, role, subscriptionStatus, ...session } = row;
   if (lastUsedAt < shiftInstant(now, -HOUR_MS)) {
@@ -89,8 +94,5 @@ export async function noteSync(
 }
 
 export async function deleteExpiredSessions(db: Db, now: Instant): Promise<void> {
-  await db
-    .deleteFrom('sessions')
-    .where('lastUsedAt', '<', shiftInstant(now, -SESSION_IDLE_MS))
-    .execute();
+  await db.deleteFrom('sessions').where('lastUsedAt', '<', idleSince(now)).execute();
 }

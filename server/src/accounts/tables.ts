@@ -1,3 +1,6 @@
+import type { SocialProvider } from '@clinic-crm/core/accounts';
+import type { Role } from '@clinic-crm/core/model';
+
 import { defineTable, integer, nullable, text } from '../db/columns';
 
 export const accountTables = {
@@ -21,5 +24,40 @@ export const accountTables = {
     key: ['id'],
     unique: [['tokenHash']],
     indexes: [['accountId']],
+  }),
+  identities: defineTable({
+    columns: {
+      provider: text<SocialProvider>(),
+      subject: text(),
+      accountId: text(),
+      refreshToken: nullable(text()),
+    },
+    key: ['provider', 'subject'],
+    indexes: [['accountId']],
+  }),
+  invites: defineTable({
+    columns: {
+      clinicId: text(),
+      id: text(),
+      codeHash: text(),
+      name: text(),
+      email: text(),
+      role: text<Role>(),
+      invitedBy: text(),
+      expiresAt: text(),
+    },
+    key: ['clinicId', 'id'],
+    unique: [['codeHash']],
+  }),
+  tickets: defineTable({
+    columns: { slot: text(), codeHash: text(), kind: text(), facts: text(), expiresAt: text() },
+    key: ['slot'],
+    unique: [['codeHash']],
+    indexes: [['expiresAt']],
+  }),
+  passwordMisses: defineTable({
+    columns: { key: text(), misses: integer(), expiresAt: text() },
+    key: ['key'],
+    indexes: [['expiresAt']],
   }),
 };

@@ -1,3 +1,59 @@
-import type { RouteGroup } from '../http/route';
+import { clinicChangesBody, firstClinicBody } from '@clinic-crm/core/accounts';
 
-export const clinicRoutes: RouteGroup = () => [];
+import { signInAs, tokenShape } from '../accounts/credentials';
+import { defineRoute, type RouteGroup } from '../http/route';
+import { clinicShape, objectShape } from '../http/shapes';
+
+import { examRoutes } from './examRoutes';
+import { memberRoutes } from './memberRoutes';
+import { operatorRoutes } from './operatorRoutes';
+import { openFirstClinic } from './setup';
+
+const clinicAnswer = objectShape({ clinic: clinicShape });
+
+export const clinicRoutes: RouteGroup = services => [
+  defineRoute({
+    method: 'POST',
+    url: '/auth/setup',
+    summary: "Create the server's first clinic with the set-up link, and sign in",
+    access: 'public',
+    body: firstClinicBody,
+    status: 201,
+    answer: tokenShape,
+    handle: async ({ db, storeOf, request, body, language }) => {
+      const now = services.now();
+      const { accountId, passwordHash } = await openFirstClinic(
+        { db, storeOf },
+        body,
+        language,
+        now
+      );
+      return signInAs({ db, request, now }, { id: accountId, passwordHash }, body.deviceName);
+    },
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/clinic',
+    summary: 'My clinic',
+    access: 'member',
+    answer: clinicAnswer,
+    handle: ({ store }) => store.directory(),
+  }),
+  defineRoute({
+    method: 'PATCH',
+    url: '/clinic',
+    summary: "Change the clinic's name, time zone or loss reasons",
+    access: 'admin',
+    body: clinicChangesBody,
+    answer: clinicAnswer,
+    handle: ({ store, body }) =>
+      store.write(async tx => {
+        const { name, timeZone, lossReasons } = { ...(await tx.directory()).clinic, ...body };
+        await tx
+          .update('clinics', { name, timeZone, lossReasons: JSON.stringify(lossReasons) })
+          .execute();
+        return tx.directory();
+      }),
+  }),
+  ...[memberRoutes, examRoutes, operatorRoutes].flatMap(group => group(services)),
+];

@@ -21,7 +21,7 @@ export const clinicTables = {
       clinicId: text(),
       id: text(),
       seq: integer(),
-      /** An account has at most one active member. */
+      /** Null once the account is deleted, or has moved to another clinic. */
       accountId: nullable(text()),
       name: text(),
       email: text(),
@@ -31,7 +31,7 @@ export const clinicTables = {
       createdAt: text(),
     },
     key: ['clinicId', 'id'],
-    indexes: [['accountId']],
+    unique: [['accountId']],
   }),
   exams: defineTable({
     columns: { clinicId: text(), id: text(), seq: integer(), name: text(), archived: flag() },
