@@ -3,14 +3,16 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 
-import { MINUTE_MS, toInstant } from '@clinic-crm/core/time';
+import { toInstant } from '@clinic-crm/core/time';
 
 import { clinicStores } from './db/clinicStore';
 import { openDatabase } from './db/database';
 import { createHttpServer, serveRoutes } from './http/httpServer';
 import type { Route } from './http/route';
+import { periodicJobs } from './jobs/periodicJobs';
 import { scheduleJobs } from './jobs/schedule';
 import { createLog } from './logging';
+import { reconcileErasures } from './privacy/erasure';
 import { Realtime } from './realtime/realtime';
 import { allRoutes } from './routeTable';
 import type { Services, Unscoped } from './services';
@@ -78,13 +80,12 @@ export async function startServer(
   }
 
   try {
+    await reconcileErasures(unscoped, settings.dataDir);
+    await connection.scrub();
     const routes = allRoutes(services);
     await serveRoutes(app, routes, services, unscoped);
     const url = await app.listen({ host: settings.host, port: settings.port });
-    const jobs = scheduleJobs(
-      [{ name: 'sockets', everyMs: MINUTE_MS, run: () => realtime.review() }],
-      log
-    );
+    const jobs = scheduleJobs(periodicJobs(services, unscoped, realtime), log);
     services.onClose(() => jobs.stop());
 
     let stopping: Promise<void> | undefined;

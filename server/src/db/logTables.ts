@@ -40,6 +40,6 @@ export const logTables = {
       into: nullable(text()),
     },
     key: ['clinicId', 'type', 'id'],
-    indexes: [['clinicId', 'seq', 'id']],
+    indexes: [['clinicId', 'seq', 'id'], ['clinicId', 'into'], ['reason']],
   }),
 };

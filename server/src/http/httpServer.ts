@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import { Refusal } from '@clinic-crm/core/problems';
 import { MINUTE_MS } from '@clinic-crm/core/time';
@@ -18,7 +18,7 @@ import { serveWebApp } from './webApp';
 export function createHttpServer(settings: Settings, log: FastifyBaseLogger): FastifyInstance {
   const app = fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: BODY_LIMIT,
     requestTimeout: 2 * MINUTE_MS,

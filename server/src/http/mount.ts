@@ -25,6 +25,8 @@ function mountRoute(scope: FastifyInstance, route: Route, services: Services, un
     url,
     bodyLimit,
     config: { route },
+    // A file keeps its length, by which the app shows progress.
+    ...(route.produces && { compress: false }),
     schema: answer && { response: { [status]: answer } },
     // After the rate limit, and before any of the body is read.
     preParsing: async request => {

@@ -56,6 +56,16 @@ export async function findLead(reader: ClinicReader, id: string): Promise<Lead |
   return lead?.deleted ? undefined : lead;
 }
 
+export async function interactionsWithIds(
+  reader: ClinicReader,
+  ids: readonly string[]
+): Promise<Interaction[]> {
+  const rows = await inChunks(ids, chunk =>
+    reader.select('interactions').selectAll().where('id', 'in', chunk).execute()
+  );
+  return rows.map(toInteraction);
+}
+
 export async function remindersOf(
   reader: ClinicReader,
   leadIds: readonly string[]

@@ -23,6 +23,7 @@ export const leadTables = {
     indexes: [
       ['clinicId', 'seq', 'id'],
       ['clinicId', 'phoneTail'],
+      ['clinicId', 'createdAt', 'id'],
     ],
   }),
   interactions: defineTable({
@@ -43,6 +44,7 @@ export const leadTables = {
     indexes: [
       ['clinicId', 'seq', 'id'],
       ['clinicId', 'leadId'],
+      ['clinicId', 'at', 'id'],
     ],
   }),
   reminders: defineTable({

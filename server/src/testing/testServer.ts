@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { Instant } from '@clinic-crm/core/model';
 
@@ -79,6 +80,9 @@ export async function startTestServer({
     /** Comes back on the same port. `whileDown` may change the files, or `env`. */
     async restart(whileDown?: () => unknown): Promise<void> {
       await running.close();
+      // `fetch` needs two turns of the event loop to notice that its idle connections are gone.
+      await nextTurn();
+      await nextTurn();
       await whileDown?.();
       Object.assign(running, await start());
       Object.assign(server, running, { close });

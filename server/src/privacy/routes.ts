@@ -1,0 +1,69 @@
+import { checkDuplicateBody, idField } from '@clinic-crm/core/schemas';
+
+import type { ClinicStore } from '../db/clinicStore';
+import { defineRoute, idParams, type RouteGroup } from '../http/route';
+import { listOf, objectShape, TEXT } from '../http/shapes';
+import { findDuplicates } from '../leads/leadStore';
+
+import { erasePatient } from './erasure';
+import { personalDataOf, personalDataShape } from './personalData';
+
+const clinicLeadParams = idParams.shape({ leadId: idField().required() });
+
+function exportPersonalData(store: ClinicStore, leadId: string) {
+  return store.write(tx => personalDataOf(tx, leadId, tx.now));
+}
+
+/** A patient's rights outlast the clinic's subscription, so the operator has each route too. */
+export const privacyRoutes: RouteGroup = services => [
+  defineRoute({
+    method: 'GET',
+    url: '/leads/:id/personal-data',
+    summary: 'Export everything held on one person',
+    access: 'admin',
+    params: idParams,
+    answer: personalDataShape,
+    handle: ({ store, params }) => exportPersonalData(store, params.id),
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/leads/:id/erase',
+    summary: 'Erase one person at once, from the server and from every device',
+    access: 'admin',
+    params: idParams,
+    status: 204,
+    handle: ({ store, params }) => erasePatient(store, params.id, services),
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/operator/clinics/:id/leads/find',
+    summary: "Find a person's leads in a clinic by their phone",
+    access: 'operator',
+    params: idParams,
+    body: checkDuplicateBody,
+    answer: objectShape({
+      matches: listOf(objectShape({ id: TEXT, name: TEXT, createdAt: TEXT })),
+    }),
+    handle: async ({ storeOf, params, body }) => ({
+      matches: await findDuplicates(storeOf(params.id), body),
+    }),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/operator/clinics/:id/leads/:leadId/personal-data',
+    summary: 'Export everything that a clinic holds on one person',
+    access: 'operator',
+    params: clinicLeadParams,
+    answer: personalDataShape,
+    handle: ({ storeOf, params }) => exportPersonalData(storeOf(params.id), params.leadId),
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/operator/clinics/:id/leads/:leadId/erase',
+    summary: "Erase one person on a clinic's behalf",
+    access: 'operator',
+    params: clinicLeadParams,
+    status: 204,
+    handle: ({ storeOf, params }) => erasePatient(storeOf(params.id), params.leadId, services),
+  }),
+];
