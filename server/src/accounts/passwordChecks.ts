@@ -1,9 +1,9 @@
-import type { FastifyRequest } from 'fastify';
 
 import type { SignInInput } from '@clinic-crm/core/accounts';
 import type { Instant } from '@clinic-crm/core/model';
 import { Refusal, refuseField } from '@clinic-crm/core/problems';
 import { MINUTE_MS, shiftInstant } from '@clinic-crm/core/time';
+import type { FastifyRequest } from 'fastify';
 
 import type { Db } from '../db/schema';
 

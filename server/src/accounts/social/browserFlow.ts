@@ -1,8 +1,8 @@
-import { object, type InferType } from 'yup';
 
 import { PHONE_SOCIAL_URL, type SocialStartInput } from '@clinic-crm/core/accounts';
 import { Refusal } from '@clinic-crm/core/problems';
 import { textField } from '@clinic-crm/core/schemas';
+import { object, type InferType } from 'yup';
 
 import type { Db } from '../../db/schema';
 import type { Services } from '../../services';
