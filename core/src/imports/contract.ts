@@ -1,6 +1,7 @@
 import { array, lazy, number, object, type InferType } from 'yup';
 
 import { STAGES, type Instant, type Stage } from '../model';
+import { Refusal } from '../problems';
 import { choiceField, dayField, flagField, problem, stringField } from '../schemas';
 
 export const IMPORT_LIMITS = {
@@ -10,6 +11,9 @@ export const IMPORT_LIMITS = {
   previewRows: 10,
 } as const;
 export const MAX_IMPORT_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
+
+export const fileTooLarge = () =>
+  new Refusal(413, 'file_too_large', { details: { max: IMPORT_LIMITS.megabytes } });
 
 export const IMPORT_FIELDS = [
   'name',
@@ -111,9 +115,27 @@ export interface ImportPreview extends ImportResult {
   mapping: ColumnMapping;
   /** Whether dates such as 03/04/2026 occur, and if so how they were read. */
   dateOrder?: DateOrder | 'unclear';
+  /** Whether any row takes `defaultStage` or `defaultDay`. */
+  lacksStage: boolean;
+  lacksDay: boolean;
   /** The first rows; none until the name and the phone have columns. */
   rows: PreviewRow[];
 }
 
 export const isMappingComplete = ({ name, phone }: ColumnMapping): boolean =>
   Boolean(name?.length && phone?.length);
+
+/** The mapping with a column moved to a field, or left out. A field's columns keep the file's order. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  column: number,
+  to: ImportField | undefined
+): ColumnMapping {
+  const assigned: ColumnMapping = {};
+  for (const field of IMPORT_FIELDS) {
+    const others = mapping[field]?.filter(each => each !== column) ?? [];
+    const kept = field === to ? [...others, column].sort((one, other) => one - other) : others;
+    if (kept.length > 0) assigned[field] = kept;
+  }
+  return assigned;
+}

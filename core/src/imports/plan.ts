@@ -40,7 +40,7 @@ export function readLeadRows(
   mapping: ColumnMapping,
   options: ImportOptions,
   context: ImportContext
-): { rows: ReadRow[]; dateOrder: ImportPreview['dateOrder'] } {
+): { rows: ReadRow[] } & Pick<ImportPreview, 'dateOrder' | 'lacksStage' | 'lacksDay'> {
   const zone = zoneOf(context.clinic.timeZone);
   const today = zone.dayOf(context.at);
   const { defaultDay = today, defaultStage = 'new' } = options;
@@ -64,11 +64,14 @@ export function readLeadRows(
       createdAt: defaultDay === today ? context.at : zone.startOf(defaultDay),
     },
   };
+  const readers = rows.map(({ line, cells }) => ({ line, reader: new RowReader(cells, settings) }));
+  const read = readers.map(({ line, reader }, index) => readRow(reader, { row: index + 1, line }));
+  const good = readers.filter(({ reader }) => !reader.problem);
   return {
-    rows: rows.map(({ line, cells }, index) =>
-      readRow(new RowReader(cells, settings), { row: index + 1, line })
-    ),
+    rows: read,
     dateOrder,
+    lacksStage: good.some(({ reader }) => reader.lacksStage),
+    lacksDay: good.some(({ reader }) => reader.lacksDay),
   };
 }
 

@@ -29,6 +29,8 @@ const notesSchema = textField(LIMITS.notes);
 export class RowReader {
   problem?: Problem;
   readonly unmatched: string[] = [];
+  lacksStage = false;
+  lacksDay = false;
 
   constructor(
     private readonly cells: readonly string[],
@@ -44,7 +46,7 @@ export class RowReader {
     const source = this.lookUp('source', vocabulary.source) ?? 'other';
     const examIds = this.examIds();
     const ownerId = this.lookUp('owner', vocabulary.owner) ?? defaults.ownerId;
-    const stage = this.lookUp('stage', vocabulary.stage) ?? defaults.stage;
+    const stage = this.stage();
     const lossReason = this.lookUp('lossReason', text =>
       stage === 'lost' ? vocabulary.lossReason(text) : undefined
     );
@@ -94,6 +96,12 @@ export class RowReader {
     return ids;
   }
 
+  private stage(): Stage {
+    const stage = this.lookUp('stage', this.settings.vocabulary.stage);
+    this.lacksStage = stage === undefined;
+    return stage ?? this.settings.defaults.stage;
+  }
+
   /** A word such as "yes" is no appointment, but it is no broken date either. */
   private scheduledAt(): Instant | undefined {
     if (/\d/.test(this.text('scheduledAt'))) return this.date('scheduledAt');
@@ -103,6 +111,7 @@ export class RowReader {
 
   private createdAt(): Instant {
     const { zone, now, defaults } = this.settings;
+    this.lacksDay = this.text('createdAt') === '';
     const at = this.date('createdAt') ?? defaults.createdAt;
     if (zone.daysBetween(now, at) > 0) this.failIn('createdAt', 'row_created_in_future');
     return earlierOf(at, now);

@@ -1,3 +1,76 @@
 import type { Strings } from './types';
 
-export const importsStrings = {} as const satisfies Strings;
+export const importsStrings = {
+  title: ['Import', 'Importar'],
+  offline: [
+    'Importing needs a connection. Connect and try again.',
+    'A importação precisa de conexão. Conecte-se e tente de novo.',
+  ],
+  startTitle: ['Bring in your spreadsheet', 'Traga a sua planilha'],
+  startMessage: [
+    'A CSV or XLSX file with a name and a phone on each row, up to 5,000 rows and 5 MB. You check everything before it is saved.',
+    'Um arquivo CSV ou XLSX com nome e telefone em cada linha, até 5.000 linhas e 5 MB. Você confere tudo antes de salvar.',
+  ],
+  chooseFile: ['Choose a file', 'Escolher arquivo'],
+  chooseAnother: ['Choose another file', 'Escolher outro arquivo'],
+  earlier: ['Earlier imports', 'Importações anteriores'],
+
+  columnsTitle: ['Match the columns', 'Associe as colunas'],
+  columnsMessage: [
+    'Say what each column holds. Several can go into one field.',
+    'Diga o que há em cada coluna. Várias podem ir para o mesmo campo.',
+  ],
+  sheet: ['Sheet', 'Aba'],
+  sheetHint: ['One sheet is imported at a time.', 'Uma aba é importada por vez.'],
+  example: ['Example: {{value}}', 'Exemplo: {{value}}'],
+  ignored: ['Do not import', 'Não importar'],
+  name: ['Name', 'Nome'],
+  phone: ['Phone', 'Telefone'],
+  source: ['Source', 'Origem'],
+  exams: ['Exams', 'Exames'],
+  owner: ['Owner', 'Responsável'],
+  stage: ['Stage', 'Etapa'],
+  lossReason: ['Loss reason', 'Motivo da perda'],
+  scheduledAt: ['Appointment', 'Agendamento'],
+  createdAt: ['Created date', 'Data de criação'],
+  notes: ['Notes', 'Observações'],
+  toPreview: ['Preview', 'Pré-visualizar'],
+
+  defaultStage: ['Stage for rows without one', 'Etapa das linhas sem etapa'],
+  defaultDay: ['Created date for rows without one', 'Data de criação das linhas sem data'],
+  defaultDayHint: [
+    "An earlier day keeps an old base out of this month's figures.",
+    'Um dia anterior mantém uma base antiga fora dos números deste mês.',
+  ],
+  dateOrder: ['03/04/2026 means', '03/04/2026 significa'],
+  dayFirst: ['3 April', '3 de abril'],
+  monthFirst: ['4 March', '4 de março'],
+  firstRows: ['First rows', 'Primeiras linhas'],
+  willCreate: ['to create', 'a criar'],
+  willSkip: ['to skip', 'a ignorar'],
+  willFail: ['with errors', 'com erro'],
+  keptInNotes: ['Kept in the notes: {{values}}', 'Fica nas observações: {{values}}'],
+  confirm_zero: ['Nothing to import', 'Nada a importar'],
+  confirm_one: ['Import {{count}} lead', 'Importar {{count}} lead'],
+  confirm_other: ['Import {{count}} leads', 'Importar {{count}} leads'],
+  sending: ['Sending the file…', 'Enviando o arquivo…'],
+  saving: ['Saving the leads…', 'Salvando os leads…'],
+
+  counts: [
+    '{{created}} created, {{skipped}} skipped, {{failed}} failed',
+    'Criados: {{created}}, ignorados: {{skipped}}, com erro: {{failed}}',
+  ],
+  finished: ['Import finished', 'Importação concluída'],
+  fixAndRepeat: [
+    'Correct the failed rows and import the file again. Leads that are already here are skipped.',
+    'Corrija as linhas com erro e importe o arquivo de novo. Os leads que já estão aqui são ignorados.',
+  ],
+  place: [
+    'Row {{row}} · line {{line}} of the file',
+    'Registro {{row}} · linha {{line}} do arquivo',
+  ],
+  failedTag: ['Error', 'Erro'],
+  skippedTag: ['Duplicate', 'Duplicado'],
+  alreadyLead: ['Already a lead of the clinic.', 'Já é lead da clínica.'],
+  repeatsLine: ['Repeats line {{line}} of the file.', 'Repete a linha {{line}} do arquivo.'],
+} as const satisfies Strings;
