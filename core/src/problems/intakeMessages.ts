@@ -1,6 +1,10 @@
 import type { Messages } from './messages';
 
 export const intakeMessages = {
+  file_missing: [
+    'Send the spreadsheet as the multipart field "file".',
+    'Envie a planilha no campo multipart "file".',
+  ],
   file_too_large: [
     'The file is larger than {max} MB. Split it into smaller files.',
     'O arquivo tem mais de {max} MB. Divida-o em arquivos menores.',
@@ -80,5 +84,4 @@ export const intakeMessages = {
     'The verify token does not match.',
     'O token de verificação não confere.',
   ],
-  whatsapp_not_json: ['The body is not JSON.', 'O corpo não é JSON.'],
 } as const satisfies Messages;

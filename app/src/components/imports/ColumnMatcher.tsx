@@ -1,4 +1,4 @@
-import { IMPORT_FIELDS, type ImportPreview } from '@clinic-crm/core/imports';
+import { IMPORT_FIELDS, type ImportField, type ImportPreview } from '@clinic-crm/core/imports';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Panel, SelectField } from '@/components/common';
@@ -36,7 +36,7 @@ export function ColumnMatcher({ preview, flow }: ColumnMatcherProps) {
           const field = IMPORT_FIELDS.find(each => flow.mapping[each]?.includes(column));
           // Contact exports carry dozens of columns with nothing in them.
           return example === '' && !field ? null : (
-            <SelectField
+            <SelectField<ImportField | 'ignored'>
               key={column}
               label={header}
               hint={example ? t('imports.example', { value: example }) : undefined}

@@ -9,7 +9,7 @@ const TONES = { notLinked: 'muted', waiting: 'warning', receiving: 'accent' } as
 
 export function LinkStatus({ link, timeZone }: { link: WhatsAppLink | null; timeZone: string }) {
   const { t, language } = useWords();
-  const when = link?.lastMessageAt && formatMoment(link.lastMessageAt, timeZone, language);
+  const when = link?.lastMessageAt ? formatMoment(link.lastMessageAt, timeZone, language) : '';
   const linkedStatus = when ? 'receiving' : 'waiting';
   const status = link ? linkedStatus : 'notLinked';
   return (
