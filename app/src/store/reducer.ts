@@ -3,8 +3,9 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { appearanceSlice } from './slices/appearanceSlice';
 import { boardFiltersSlice } from './slices/boardFiltersSlice';
 import { sessionChanged, sessionSlice } from './slices/sessionSlice';
+import { syncSlice } from './slices/syncSlice';
 
-const slices = combineSlices(appearanceSlice, sessionSlice, boardFiltersSlice);
+const slices = combineSlices(syncSlice, appearanceSlice, sessionSlice, boardFiltersSlice);
 
 export type StoreState = ReturnType<typeof slices>;
 

@@ -1,0 +1,22 @@
+import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+
+import { RunningSyncContext } from '@/hooks/sync/context';
+import { useEngineEvents } from '@/hooks/sync/useDeviceSync';
+import type { RunningSync } from '@/services/sync/deviceSync';
+
+interface SyncProviderProps {
+  running: RunningSync;
+  /** Shown until every lead is on the device, since counts and duplicate checks need them all. */
+  whileLoading?: ReactNode;
+  children: ReactNode;
+}
+
+export function SyncProvider({ running, whileLoading, children }: SyncProviderProps) {
+  const { engine } = running;
+  useEngineEvents(engine);
+  const subscribe = useCallback((notify: () => void) => engine.on('standing', notify), [engine]);
+  const hasLeads = useSyncExternalStore(subscribe, () => engine.standing.hasLeads);
+  return (
+    <RunningSyncContext value={running}>{hasLeads ? children : whileLoading}</RunningSyncContext>
+  );
+}

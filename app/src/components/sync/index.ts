@@ -1,0 +1,2 @@
+export { SyncGate } from './SyncGate';
+export { SyncStatusLine } from './SyncStatusLine';

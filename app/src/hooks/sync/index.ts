@@ -1,0 +1,6 @@
+export { useSyncEngine } from './context';
+export { useChangedByColleague, useOnLeadErased, useReplicaChanges } from './useChanges';
+export { useDirectory } from './useDirectory';
+export { useIsOnline } from './useIsOnline';
+export { useLeadViewers } from './useLeadViewers';
+export { useReplicaQuery } from './useReplicaQuery';

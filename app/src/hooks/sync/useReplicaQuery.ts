@@ -1,0 +1,63 @@
+import { NavigationContext } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+import type { ReplicaChange, SqlReader } from '@/services/replica';
+
+import { useSyncEngine } from './context';
+
+export const REPLICA_KEY = ['replica'];
+
+interface ReplicaQueryOptions {
+  /** Read again only when this lead changes. */
+  leadId?: string;
+  enabled?: boolean;
+  /** Keep showing the last key's result while a new key loads. */
+  keepPrevious?: boolean;
+}
+
+/** Reads the device's copy, and again after each change while its screen is in view. */
+export function useReplicaQuery<T>(
+  key: readonly unknown[],
+  read: (db: SqlReader) => Promise<T>,
+  { leadId, enabled, keepPrevious }: ReplicaQueryOptions = {}
+) {
+  const engine = useSyncEngine();
+  return useQuery({
+    queryKey: [...REPLICA_KEY, ...key],
+    // A read that a newer change has overtaken while it waited its turn is not worth running.
+    queryFn: ({ signal }) =>
+      engine.read(db => (signal.aborted ? Promise.reject(new Error('Overtaken.')) : read(db))),
+    meta: { leadId },
+    enabled,
+    subscribed: useIsInView(),
+    staleTime: Infinity,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+export function refreshReplicaQueries(client: QueryClient, { leadIds, erased }: ReplicaChange) {
+  // Results that nobody is looking at would keep an erased patient in memory.
+  if (erased.length > 0) void client.resetQueries({ queryKey: REPLICA_KEY, type: 'inactive' });
+  void client.invalidateQueries({
+    queryKey: REPLICA_KEY,
+    predicate: ({ meta }) =>
+      leadIds === 'all' || typeof meta?.leadId !== 'string' || leadIds.includes(meta.leadId),
+  });
+}
+
+/** Like `useIsFocused`, but also usable outside any screen, where it is true. */
+function useIsInView(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const removers = [
+        navigation?.addListener('focus', notify),
+        navigation?.addListener('blur', notify),
+      ];
+      return () => removers.forEach(remove => remove?.());
+    },
+    [navigation]
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}

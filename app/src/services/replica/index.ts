@@ -1,0 +1,5 @@
+export type { ClinicDirectory } from './copyState';
+export type { OutboxEntry } from './outbox';
+export type { ReplicaChange } from './replica';
+export type { SqlReader } from './sql';
+export * from './visibleRows';

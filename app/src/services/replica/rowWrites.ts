@@ -1,0 +1,83 @@
+import { isWaitingForReply } from '@clinic-crm/core/leads';
+import type { Interaction } from '@clinic-crm/core/model';
+import { phoneTail } from '@clinic-crm/core/phones';
+import type { Removal } from '@clinic-crm/core/sync';
+import { foldText } from '@clinic-crm/core/text';
+
+import { IN_LIST, type SqlWriter } from './sql';
+import type { VisibleLead, VisibleReminder } from './visibleRows';
+
+interface TableLayout<Row> {
+  table: string;
+  /** Stored as they are: SQLite turns lists into JSON text, and booleans into 0 or 1. */
+  fields: (keyof Row & string)[];
+  derived?: Record<string, (row: Row) => unknown>;
+  /** Which stored rows a new one with the same id may replace. */
+  replaces?: string;
+}
+
+/** Writes any number of rows with one statement, which is many times quicker than one each. */
+function bulkWriter<Row>({ table, fields, derived = {}, replaces = 'true' }: TableLayout<Row>) {
+  const columns = [...fields, ...Object.keys(derived)];
+  const derivers = Object.values(derived);
+  const updated = columns.filter(column => column !== 'id');
+  const sql = `INSERT INTO ${table} (${columns.join()})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+    ON CONFLICT DO UPDATE SET ${updated.map(column => `${column} = excluded.${column}`).join()}
+    WHERE ${replaces}`;
+  const valuesOf = (row: Row) => [
+    ...fields.map(field => row[field]),
+    ...derivers.map(derive => derive(row)),
+  ];
+  return async (tx: SqlWriter, rows: Row[]): Promise<void> => {
+    if (rows.length > 0) await tx.run(sql, [JSON.stringify(rows.map(valuesOf))]);
+  };
+}
+
+export const putLeads = bulkWriter<VisibleLead>({
+  table: 'leads',
+  // prettier-ignore
+  fields: [
+    'id', 'clinicId', 'name', 'phone', 'phoneNormalized', 'source', 'examIds', 'ownerId', 'stage',
+    'stageChangedAt', 'scheduledAt', 'lossReason', 'notes', 'createdAt', 'updatedAt', 'updatedBy',
+    'version', 'origin', 'trail', 'firstResponseAt', 'lastInboundAt', 'lastActionAt',
+    'lastContactAt', 'lastMoveAt', 'lastMoveId', 'anchor', 'pending',
+  ],
+  derived: {
+    searchName: ({ name }) => foldText(name),
+    phoneTail: ({ phone }) => phone && phoneTail(phone),
+    waiting: isWaitingForReply,
+  },
+});
+
+export const putInteractions = bulkWriter<Interaction & { pendingKey?: string }>({
+  table: 'interactions',
+  fields: ['id', 'clinicId', 'leadId', 'memberId', 'type', 'text', 'at', 'move', 'pendingKey'],
+  // A pending entry never replaces the server's own.
+  replaces: 'excluded.pendingKey IS NULL',
+});
+
+export const putReminders = bulkWriter<VisibleReminder>({
+  table: 'reminders',
+  // prettier-ignore
+  fields: [
+    'id', 'clinicId', 'leadId', 'memberId', 'kind', 'dueAt', 'status', 'notifiedAt', 'automatic',
+    'pending',
+  ],
+});
+
+export const putRemovedLeads = bulkWriter<Removal>({
+  table: 'removedLeads',
+  fields: ['id', 'reason'],
+  derived: { mergedInto: ({ into }) => into },
+});
+
+export async function deleteRows(
+  tx: SqlWriter,
+  table: 'leads' | 'interactions' | 'reminders' | 'covered' | 'outbox',
+  column: 'id' | 'leadId',
+  values: string[]
+): Promise<void> {
+  if (values.length === 0) return;
+  await tx.run(`DELETE FROM ${table} WHERE ${column} ${IN_LIST}`, [JSON.stringify(values)]);
+}

@@ -1,0 +1,154 @@
+import type { LeadCommand } from '@clinic-crm/core/leads';
+import type { Instant } from '@clinic-crm/core/model';
+import type { LeadChanges } from '@clinic-crm/core/schemas';
+import { earlierOf, toInstant } from '@clinic-crm/core/time';
+
+import type { ClinicDirectory } from '../replica/copyState';
+import type { ReplicaDatabase } from '../replica/database';
+import type { OutboxCounts, OutboxReader } from '../replica/outbox';
+import { Replica, type CopyOwner, type ReplicaChange } from '../replica/replica';
+import type { SqlReader } from '../replica/sql';
+import { findLead, type VisibleLead } from '../replica/visibleRows';
+
+import { changedFields, isSameValue } from './changedFields';
+import { Emitter } from './emitter';
+import { Exchange, type AccessLoss, type Setback } from './exchange';
+import { queueCommand } from './queueing';
+import { SyncLoop, type LoadProgress, type SyncClock } from './syncLoop';
+import type { SyncTransport } from './transport';
+
+export interface EngineParts {
+  database: ReplicaDatabase;
+  member: CopyOwner;
+  transport: SyncTransport;
+  clock: SyncClock;
+  newId: () => string;
+}
+
+export interface SyncStanding extends OutboxCounts {
+  /** Every lead has reached the device at least once. */
+  hasLeads: boolean;
+  isCurrent: boolean;
+  setback: Setback | null;
+  progress: LoadProgress | null;
+  lastSyncAt: Instant | null;
+}
+
+interface EngineEvents {
+  change: ReplicaChange;
+  /** After every commit and every request; it also covers the directory. */
+  standing: SyncStanding;
+  /** The keys of commands that have just gone to review. */
+  refused: string[];
+  accessLost: AccessLoss;
+  /** A sync that the member asked for got no answer in time. */
+  slow: undefined;
+}
+
+/** The device's side of sync. Screens read its copy and write to its outbox, online or not. */
+export class SyncEngine extends Emitter<EngineEvents> {
+  readonly newId: () => string;
+  private readonly clock: SyncClock;
+  private readonly loop: SyncLoop;
+  private announced?: { standing: SyncStanding; directory: ClinicDirectory | null };
+
+  private constructor(
+    private readonly replica: Replica,
+    { member, transport, clock, newId }: EngineParts
+  ) {
+    super();
+    this.newId = newId;
+    this.clock = clock;
+    this.loop = new SyncLoop({
+      replica,
+      clock,
+      exchange: new Exchange({ replica, transport, ...member, deviceNow: clock.now }),
+      onStatus: () => this.announceStanding(),
+      onRefused: keys => this.emit('refused', keys),
+      onAccessLost: loss => this.emit('accessLost', loss),
+    });
+    replica.onCommit = change => {
+      if (change) this.emit('change', change);
+      this.announceStanding();
+    };
+  }
+
+  /** Opens the copy without touching the network. `wake` starts the syncing. */
+  static async open(parts: EngineParts): Promise<SyncEngine> {
+    const { database, member, clock } = parts;
+    return new SyncEngine(await Replica.open(database, member, clock.now()), parts);
+  }
+
+  get directory(): ClinicDirectory | null {
+    return this.replica.state.directory;
+  }
+
+  get standing(): SyncStanding {
+    const { hasLeads, lastSyncMs, clockOffsetMs } = this.replica.state;
+    const { isCurrent, setback, progress } = this.loop;
+    const lastSyncAt = lastSyncMs === null ? null : toInstant(lastSyncMs + clockOffsetMs);
+    return { ...this.replica.counts, hasLeads, isCurrent, setback, progress, lastSyncAt };
+  }
+
+  /** The time on the server's clock, whatever the device's says. */
+  readonly now = (): Instant => toInstant(this.clock.now() + this.replica.state.clockOffsetMs);
+
+  readonly read = <T>(work: (db: SqlReader, outbox: OutboxReader) => Promise<T>): Promise<T> =>
+    this.replica.read(work);
+
+  /** Resolves once the command is stored. Rejects with the rule's `Refusal`. */
+  async submit(
+    command: Exclude<LeadCommand, { type: 'editLead' }>,
+    { at }: { at?: Instant } = {}
+  ): Promise<void> {
+    await this.queue(command, null, earlierOf(at ?? null, this.now()));
+  }
+
+  /** `opened` is the lead as the member saw it when they began. Resolves to the lead as now shown. */
+  async edit(
+    opened: VisibleLead,
+    typed: LeadChanges,
+    { allowDuplicate }: { allowDuplicate?: boolean } = {}
+  ): Promise<VisibleLead | null> {
+    const changes = changedFields(opened, typed);
+    if (Object.keys(changes).length === 0) return this.read(db => findLead(db, opened.id));
+    const command = { type: 'editLead', leadId: opened.id, changes, allowDuplicate } as const;
+    return this.queue(command, opened, this.now());
+  }
+
+  /** Something may have changed on the server, or the way to it. */
+  readonly wake = (options?: { retry: boolean }): void => void this.loop.wake(options);
+
+  /** Sends and pulls for a member who is waiting. A failure shows in `standing`. */
+  readonly syncNow = async (): Promise<void> => {
+    await this.loop.wake({ retry: true });
+    if (this.loop.setback === 'timeout') this.emit('slow', undefined);
+  };
+
+  idle(): Promise<void> {
+    return this.loop.idle();
+  }
+
+  stop(): void {
+    this.loop.stop();
+    this.replica.close();
+  }
+
+  private async queue(command: LeadCommand, opened: VisibleLead | null, at: Instant) {
+    const key = this.newId();
+    const { state, lead } = await this.replica.write(async write => ({
+      state: await queueCommand(write, { key, command, opened, at }),
+      lead: await findLead(write.tx, command.leadId),
+    }));
+    if (state === 'review') this.emit('refused', [key]);
+    this.wake();
+    return lead;
+  }
+
+  private announceStanding(): void {
+    const { standing, directory, announced } = this;
+    if (directory === announced?.directory && isSameValue(standing, announced.standing)) return;
+    this.announced = { standing, directory };
+    this.emit('standing', standing);
+  }
+}

@@ -1,0 +1,132 @@
+import { UNSENT_HEADER, type InteractionsPage, type LeadsPage } from '@clinic-crm/core/sync';
+
+import type { OutboxEntry, ReviewCause } from '../replica/outbox';
+import { startOver, storeHistoryPage, storeLeadsPage } from '../replica/pages';
+import type { Replica } from '../replica/replica';
+
+import { causeOf, setAside } from './queueing';
+import { feedPath, requestFor } from './requests';
+import type { SyncReply, SyncRequest, SyncTransport } from './transport';
+
+const ACCESS_LOSSES = ['unauthenticated', 'subscription_inactive', 'no_membership'] as const;
+export type AccessLoss = (typeof ACCESS_LOSSES)[number];
+export type Setback = 'unreachable' | 'timeout' | 'server' | 'storage';
+
+/** A command that the server fails on this often, while pulls work, stops blocking the others. */
+const FAILURES_BEFORE_REVIEW = 5;
+export const SERVER_FAILED = 'server_failed';
+
+/** Ends a round of syncing early. */
+export class Interruption extends Error {
+  constructor(readonly reason: Setback | AccessLoss) {
+    super(reason);
+  }
+}
+
+export const isAccessLoss = (code: string | undefined): code is AccessLoss =>
+  ACCESS_LOSSES.some(loss => loss === code);
+
+export interface PageProgress {
+  more: boolean;
+  rows: number;
+  remaining: number;
+}
+
+interface ExchangeParts {
+  replica: Replica;
+  transport: SyncTransport;
+  memberId: string;
+  deviceNow: () => number;
+}
+
+/** The single requests of the protocol, each with what its answer does to the copy. */
+export class Exchange {
+  /** Keys of the commands refused since the member was last told. */
+  readonly refusedKeys: string[] = [];
+  private failing = { key: '', times: 0, hasPulledSince: false };
+
+  constructor(private readonly parts: ExchangeParts) {}
+
+  /** Sends the oldest command. `later`: the server cannot take it now, though it answers. */
+  async sendNext(): Promise<'none' | 'settled' | 'later'> {
+    const { replica } = this.parts;
+    if (replica.counts.pending === 0) return 'none';
+    const entry = await replica.read((_, outbox) => outbox.nextToSend());
+    if (!entry) return 'none';
+
+    const reply = await this.ask(requestFor(entry));
+    if (reply.kind === 'accepted') {
+      await replica.write(({ outbox }) => outbox.update({ ...entry, state: 'sent' }));
+      return 'settled';
+    }
+    const cause = this.finalCause(entry, reply);
+    if (!cause) return 'later';
+    if (await replica.write(write => setAside(write, entry, cause))) {
+      this.refusedKeys.push(entry.key);
+    }
+    return 'settled';
+  }
+
+  async pullLeads(): Promise<PageProgress | 'restored'> {
+    const { replica, memberId, deviceNow } = this.parts;
+    const { pending, review } = replica.counts;
+    const page = await this.readFeed<LeadsPage>({
+      method: 'GET',
+      path: feedPath('/leads', replica.state.leadsCursor),
+      headers: { [UNSENT_HEADER]: String(pending + review) },
+    });
+    if (!page) return 'restored';
+    const lastSyncMs = deviceNow();
+    const clockOffsetMs = Date.parse(page.serverTime) - lastSyncMs;
+    await replica.write(async write => {
+      await storeLeadsPage(write, page, memberId);
+      write.state = { ...write.state, clockOffsetMs, lastSyncMs };
+    });
+    this.failing.hasPulledSince = true;
+    const rows = page.leads.length + page.reminders.length + page.removed.length;
+    return { more: page.more, rows, remaining: page.remaining };
+  }
+
+  async pullHistory(): Promise<PageProgress | 'restored'> {
+    const { replica } = this.parts;
+    const page = await this.readFeed<InteractionsPage>({
+      method: 'GET',
+      path: feedPath('/interactions', replica.state.historyCursor),
+    });
+    if (!page) return 'restored';
+    await replica.write(write => storeHistoryPage(write, page));
+    return { more: page.more, rows: page.interactions.length, remaining: page.remaining };
+  }
+
+  /** Null when the server does not know the cursor, and the copy has been emptied. */
+  private async readFeed<Page>(request: SyncRequest): Promise<Page | null> {
+    const reply = await this.ask(request);
+    if (reply.kind === 'accepted') return reply.body as Page;
+    if (reply.answer?.error.code !== 'unknown_cursor') throw new Interruption('server');
+    await this.parts.replica.write(startOver);
+    return null;
+  }
+
+  private async ask(request: SyncRequest) {
+    const reply = await this.parts.transport(request);
+    if (reply.kind === 'accepted') return reply;
+    if (reply.kind !== 'refused') throw new Interruption(reply.kind);
+    const code = reply.answer?.error.code;
+    if (isAccessLoss(code)) throw new Interruption(code);
+    return reply;
+  }
+
+  /** Why the command should leave the queue, or null if it is worth sending again. */
+  private finalCause(
+    { key }: OutboxEntry,
+    { status, answer }: Extract<SyncReply, { kind: 'refused' }>
+  ): ReviewCause | null {
+    if (status === 429 || status > 500) return null;
+    if (answer && status < 500) return causeOf(answer);
+    const { failing } = this;
+    const times = failing.key === key ? failing.times + Number(failing.hasPulledSince) : 1;
+    const givesUp = times >= FAILURES_BEFORE_REVIEW;
+    this.failing = { key, times: givesUp ? 0 : times, hasPulledSince: false };
+    return givesUp ? { code: SERVER_FAILED } : null;
+  }
+}

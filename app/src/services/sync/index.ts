@@ -1,0 +1,2 @@
+export type { SyncEngine, SyncStanding } from './engine';
+export type { AccessLoss } from './exchange';

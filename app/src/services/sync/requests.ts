@@ -1,0 +1,48 @@
+import { KEY_HEADER } from '@clinic-crm/core/sync';
+
+import type { OutboxEntry } from '../replica/outbox';
+
+import type { SyncRequest } from './transport';
+
+export const feedPath = (feed: '/leads' | '/interactions', cursor: string | null): string =>
+  cursor === null ? feed : `${feed}?since=${encodeURIComponent(cursor)}`;
+
+/** The same entry always makes the same request. */
+export const requestFor = (entry: OutboxEntry): SyncRequest => ({
+  ...routeOf(entry),
+  headers: { [KEY_HEADER]: entry.key },
+});
+
+function routeOf({ command, at, opened }: OutboxEntry): SyncRequest {
+  const { leadId } = command;
+  const lead = `/leads/${leadId}`;
+  switch (command.type) {
+    case 'createLead': {
+      const { fields, allowDuplicate } = command;
+      return {
+        method: 'POST',
+        path: '/leads',
+        body: { ...fields, id: leadId, at, allowDuplicate },
+      };
+    }
+    case 'editLead': {
+      const { changes, allowDuplicate } = command;
+      const basis = { version: opened?.version ?? 0, anchor: opened?.anchor ?? undefined };
+      return { method: 'PATCH', path: lead, body: { ...changes, ...basis, at, allowDuplicate } };
+    }
+    case 'deleteLead':
+      return { method: 'DELETE', path: lead };
+    case 'logInteraction': {
+      const body = { ...command.fields, id: command.interactionId, at };
+      return { method: 'POST', path: `${lead}/interactions`, body };
+    }
+    case 'addReminder': {
+      const body = { ...command.fields, id: command.reminderId, leadId };
+      return { method: 'POST', path: '/reminders', body };
+    }
+    case 'editReminder':
+      return { method: 'PATCH', path: `/reminders/${command.reminderId}`, body: command.changes };
+    case 'deleteReminder':
+      return { method: 'DELETE', path: `/reminders/${command.reminderId}` };
+  }
+}
