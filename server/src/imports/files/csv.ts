@@ -1,18 +1,27 @@
-import { bestHeader, HEADING_ROWS, type SheetRow } from '@clinic-crm/core/imports';
+import {
+  bestHeader,
+  HEADING_ROWS,
+  MAX_IMPORT_BYTES,
+  type SheetRow,
+} from '@clinic-crm/core/imports';
 import { Refusal } from '@clinic-crm/core/problems';
 import { unguardCsvText } from '@clinic-crm/core/reports';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 import { SheetRows } from './sheetRows';
 
-const detectEncodings = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
+/** The whole file counts, since its first accent may be on its last row. */
+const DETECTION = {
+  includeEncodings: ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'],
+  maxBytes: MAX_IMPORT_BYTES,
+};
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADING_CHARACTERS = 20_000;
 
 export function readCsv(bytes: Buffer): SheetRow[] {
-  const text = iconv.decode(bytes, detect(bytes, { detectEncodings }).encoding ?? 'UTF-8');
+  const text = iconv.decode(bytes, chardet.detect(bytes, DETECTION).encoding ?? 'UTF-8');
   const sheet = new SheetRows();
   let line = 0;
   // Splitting at LF reads files that mix line ends; the CR of a CRLF is trimmed from the last cell.

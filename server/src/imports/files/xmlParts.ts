@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
+import { crc32 } from 'node:zlib';
 
 import { Refusal } from '@clinic-crm/core/problems';
 import JSZip from 'jszip';
@@ -29,6 +30,10 @@ export interface Relationship {
 }
 
 export const unreadable = () => new Refusal(400, 'file_unreadable');
+
+/** JSZip's own check would unpack every entry with no limit, and it has no getter for this. */
+const checksumOf = (entry: JSZip.JSZipObject) =>
+  ((entry as { _data?: { crc32?: number } })._data?.crc32 ?? 0) >>> 0;
 
 /** The XML files inside a workbook, with one allowance for all that is unpacked from it. */
 export class XmlParts {
@@ -86,8 +91,9 @@ export class XmlParts {
   /** Counts the bytes as they come, since the sizes that a zip file declares may be false. */
   private unpack(part: string): Promise<string> {
     return new Promise((resolve, reject) => {
-      const stream = this.zip.file(part)?.nodeStream();
-      if (!stream) throw unreadable();
+      const entry = this.zip.file(part);
+      if (!entry) throw unreadable();
+      const stream = entry.nodeStream();
       const chunks: Buffer[] = [];
       stream.on('data', (chunk: Buffer) => {
         this.unpacked += chunk.length;
@@ -99,7 +105,11 @@ export class XmlParts {
         }
       });
       stream.on('error', () => reject(unreadable()));
-      stream.on('end', () => resolve(Buffer.concat(chunks).toString()));
+      stream.on('end', () => {
+        const bytes = Buffer.concat(chunks);
+        if (crc32(bytes) === checksumOf(entry)) resolve(bytes.toString());
+        else reject(unreadable());
+      });
     });
   }
 }
