@@ -6,6 +6,7 @@ import { reconcileErasures } from '../privacy/erasure';
 import type { Realtime } from '../realtime/realtime';
 import { announceDueReminders } from '../reminders/dueReminders';
 import type { Services, Unscoped } from '../services';
+import { purgeErasedSenders } from '../whatsapp/senders';
 
 import type { Job } from './schedule';
 
@@ -20,6 +21,7 @@ export function periodicJobs(
     { name: 'sockets', everyMs: MINUTE_MS, run: () => realtime.review() },
     { name: 'sessions', everyMs: HOUR_MS, run: () => deleteExpiredSessions(unscoped.db, now()) },
     { name: 'purge', everyMs: HOUR_MS, run: () => purgeDeletedLeads(unscoped, now()) },
+    { name: 'senders', everyMs: HOUR_MS, run: () => purgeErasedSenders(unscoped.db, now()) },
     {
       name: 'erasures',
       everyMs: MINUTE_MS,

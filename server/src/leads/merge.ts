@@ -2,6 +2,7 @@ import { mergeLeads, type Outcome, type RuleContext } from '@clinic-crm/core/lea
 import { Refusal } from '@clinic-crm/core/problems';
 
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
+import { keepSender } from '../whatsapp/senders';
 
 import { dropLeads, PATIENT_TABLES } from './deletion';
 import { loadLeadRows, saveOutcomes } from './leadStore';
@@ -28,6 +29,7 @@ export async function mergeInto(
     await tx.update(table, { leadId }).where('leadId', '=', fromLeadId).execute();
   }
   await saveOutcomes(tx, [outcome]);
+  await keepSender(tx, absorbed.lead, outcome.lead);
   await dropLeads(tx, [fromLeadId]);
   // Earlier merges now point at the survivor too, so nobody has to follow a chain.
   const goneIds = [fromLeadId, ...(await mergedInto(tx, fromLeadId))];

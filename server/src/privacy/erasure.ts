@@ -5,6 +5,7 @@ import { dropLeads } from '../leads/deletion';
 import { leadsWithIds } from '../leads/leadStore';
 import { mergedInto } from '../leads/merge';
 import type { Services, Unscoped } from '../services';
+import { noteErasedSenders } from '../whatsapp/senders';
 
 import { appendToLedger, readLedger, type ErasedLead } from './ledger';
 
@@ -12,6 +13,7 @@ import { appendToLedger, readLedger, type ErasedLead } from './ledger';
 async function eraseRows(tx: ClinicWrite, leadIds: string[]): Promise<string[]> {
   const ids = new Set(leadIds);
   for (const leadId of leadIds) for (const id of await mergedInto(tx, leadId)) ids.add(id);
+  await noteErasedSenders(tx, [...ids]);
   await dropLeads(tx, [...ids]);
   await tx.remove([...ids].map(id => ({ type: 'lead', id, reason: 'erased' })));
   return [...ids];

@@ -7,6 +7,7 @@ import { senderKeys, type DeliveredMessage } from '@clinic-crm/core/whatsapp';
 import { inChunks } from '../db/chunks';
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
 import type { Db } from '../db/schema';
+import { leadsWithIds } from '../leads/leadStore';
 
 import { findLink, type StoredLink } from './links';
 
@@ -26,16 +27,12 @@ export async function keepSender(tx: ClinicWrite, absorbed: Lead, kept: Lead): P
  * Notes when these people were erased, so that what they sent before then is dropped if it arrives
  * later. Call it while their rows are still there.
  */
-export async function noteErasedSenders(
-  tx: ClinicWrite,
-  leads: readonly Pick<Lead, 'id' | 'phone'>[],
-  at: Instant
-): Promise<void> {
+export async function noteErasedSenders(tx: ClinicWrite, leadIds: string[]): Promise<void> {
   const link = await findLink(tx);
   if (!link) return;
-  const known = await inChunks(
-    leads.map(({ id }) => id),
-    ids => tx.select('whatsappSenders').select('sender').where('leadId', 'in', ids).execute()
+  const leads = await leadsWithIds(tx, leadIds);
+  const known = await inChunks(leadIds, ids =>
+    tx.select('whatsappSenders').select('sender').where('leadId', 'in', ids).execute()
   );
   const senders = new Set([
     ...known.map(({ sender }) => sender),
@@ -43,7 +40,7 @@ export async function noteErasedSenders(
   ]);
   await tx.upsert(
     'whatsappErasures',
-    [...senders].map(sender => ({ senderHash: hashOf(sender, link), at }))
+    [...senders].map(sender => ({ senderHash: hashOf(sender, link), at: tx.now }))
   );
 }
 

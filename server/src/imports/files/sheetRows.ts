@@ -23,6 +23,9 @@ export class SheetRows {
     if (this.isFull || !cells.some(cell => cell && /[\p{L}\p{N}]/u.test(cell))) return;
     if (cells.slice(IMPORT_LIMITS.columns).some(cell => cell?.trim())) throw tooManyColumns();
     const kept = cells.slice(0, IMPORT_LIMITS.columns);
-    this.rows.push({ line, cells: Array.from(kept, cell => cell?.trim() ?? '') });
+    this.rows.push({
+      line,
+      cells: Array.from(kept, cell => cell?.replaceAll('\0', '').trim() ?? ''),
+    });
   }
 }

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
+import { DAY_MS } from '@clinic-crm/core/time';
+
 import { importFile } from '../../imports/__tests__/support';
+import { addLead } from '../../testing/leadCalls';
 import { onEachEngine } from '../../testing/onEachEngine';
 import { SIGNATURE_HEADER, signatureOf } from '../signature';
 import { deliveryOf, postSigned, textDelivery } from '../testDelivery';
@@ -199,5 +202,51 @@ onEachEngine('the WhatsApp webhook', kit => {
     expect(await clinic.deliver(textDelivery(messages))).toBe(200);
     expect(await clinic.leads()).toHaveLength(600);
     expect(await clinic.history()).toHaveLength(1000);
+  });
+
+  test('a message causes no conflict, and goes to the open lead of a returning patient', async () => {
+    const clinic = await linked();
+    await clinic.deliver(inbound(message({ from: ANA, from_user_id: 'BR.1' })));
+    const [{ id, version }] = await clinic.leads();
+    await clinic.deliver(inbound(message({ from: ANA })));
+    expect((await clinic.admin.patch(`/leads/${id}`, { version, stage: 'done' })).status).toBe(200);
+
+    const again = await addLead(clinic.admin, { phone: ANA, allowDuplicate: true });
+    await clinic.deliver(inbound(message({ from_user_id: 'BR.1' }, 'De novo')));
+    expect(await clinic.history()).toContainEqual(
+      expect.objectContaining({ leadId: again.id, text: 'De novo' })
+    );
+  });
+
+  test('the number and user id of a merged lead follow it', async () => {
+    const clinic = await linked();
+    await clinic.deliver(inbound(message({ from: ANA, from_user_id: 'BR.1' })));
+    const [absorbed] = await clinic.leads();
+    const { id, version } = await addLead(clinic.admin);
+    await clinic.admin.post(`/leads/${id}/merge`, { version, fromLeadId: absorbed.id });
+    await clinic.deliver(inbound(message({ from: ANA }), message({ from_user_id: 'BR.1' })));
+
+    expect(await clinic.leads()).toMatchObject([{ id }]);
+    expect(await clinic.history()).toHaveLength(3);
+  });
+
+  test('nothing sent before an erasure brings the person back, but writing again does', async () => {
+    const clinic = await linked();
+    const first = inbound(message({ from: ANA, from_user_id: 'BR.1' }));
+    const undelivered = inbound(message({ from: ANA }), message({ from_user_id: 'BR.1' }));
+    await clinic.deliver(first);
+    const [{ id }] = await clinic.leads();
+    await clinic.admin.post(`/leads/${id}/erase`);
+
+    expect([await clinic.deliver(first), await clinic.deliver(undelivered)]).toEqual([200, 200]);
+    expect(await clinic.leads()).toEqual([]);
+    expect(await clinic.store.select('whatsappSenders').selectAll().execute()).toEqual([]);
+
+    kit.server.clock.advance(9 * DAY_MS);
+    const timestamp = String(Math.floor((Date.now() + DAY_MS) / 1000));
+    await clinic.deliver(inbound(message({ from: ANA, timestamp }, 'Voltei')));
+    expect(await textsOf(clinic)).toEqual(['Voltei']);
+    await kit.server.runJobs();
+    expect(await clinic.store.select('whatsappErasures').selectAll().execute()).toEqual([]);
   });
 });
