@@ -1,7 +1,6 @@
-import { Option, type Command } from 'commander';
-
 import { digitsOf, readPhone } from '@clinic-crm/core/phones';
 import { describeProblem } from '@clinic-crm/core/problems';
+import { Option, type Command } from 'commander';
 
 import { postSigned, textDelivery } from '../whatsapp/testDelivery';
 

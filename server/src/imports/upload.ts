@@ -1,5 +1,3 @@
-import type { FastifyRequest } from 'fastify';
-
 import {
   fileTooLarge,
   importOptionsSchema,
@@ -8,6 +6,7 @@ import {
 } from '@clinic-crm/core/imports';
 import { Refusal, refuseField } from '@clinic-crm/core/problems';
 import { parseInput } from '@clinic-crm/core/schemas';
+import type { FastifyRequest } from 'fastify';
 
 import { codeOf } from '../db/faults';
 

@@ -1,7 +1,6 @@
-import type { FastifyRequest } from 'fastify';
-
 import { Refusal } from '@clinic-crm/core/problems';
 import { readDelivery, whatsAppLinkSchema, type WhatsAppLink } from '@clinic-crm/core/whatsapp';
+import type { FastifyRequest } from 'fastify';
 
 import { defineRoute, idParams, type RouteGroup } from '../http/route';
 import { objectShape, orNull, TEXT } from '../http/shapes';

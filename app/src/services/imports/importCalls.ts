@@ -18,7 +18,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 async function upload<Answer>(
   file: PickedFile,
   options: ImportOptions,
-  config?: AxiosRequestConfig
+  config?: Pick<AxiosRequestConfig, 'onUploadProgress'> & { headers: Record<string, string> }
 ): Promise<Answer> {
   if ((file.size ?? 0) > MAX_IMPORT_BYTES) throw fileTooLarge();
   const form = new FormData();

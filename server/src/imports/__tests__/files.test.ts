@@ -1,9 +1,8 @@
+import { Refusal } from '@clinic-crm/core/problems';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import JSZip from 'jszip';
 import { describe, expect, test } from 'vitest';
-
-import { Refusal } from '@clinic-crm/core/problems';
 
 import { readLeadFile } from '../files';
 import { openWorkbook } from '../files/workbook';

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, test } from 'vitest';
-
 import { zoneOf } from '@clinic-crm/core/time';
+import { expect, test } from 'vitest';
 
 import { onEachEngine } from '../../testing/onEachEngine';
 

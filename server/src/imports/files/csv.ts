@@ -18,6 +18,8 @@ const DETECTION = {
   maxBytes: MAX_IMPORT_BYTES,
 };
 const SEPARATORS = [',', ';', '\t', '|'];
+/** Empty lines do not count as rows, but millions of them would take seconds. */
+const MAX_LINES = 200_000;
 const HEADING_CHARACTERS = 20_000;
 
 export function readCsv(bytes: Buffer): SheetRow[] {
@@ -31,7 +33,7 @@ export function readCsv(bytes: Buffer): SheetRow[] {
     newline: '\n',
     transform: unguardCsvText,
     step: ({ data, errors }, parser) => {
-      line += 1;
+      if (++line > MAX_LINES) throw new Refusal(413, 'file_too_many_rows');
       // An open quote swallows the rows after it, which would then be lost without a word.
       if (errors.length > 0) throw new Refusal(400, 'file_stray_quote', { details: { line } });
       sheet.add(line, data);

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
-
 import { DAY_MS } from '@clinic-crm/core/time';
+import { expect, test } from 'vitest';
 
 import { importFile } from '../../imports/__tests__/support';
 import { addLead } from '../../testing/leadCalls';
