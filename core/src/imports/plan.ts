@@ -75,17 +75,18 @@ export function readLeadRows(
   };
 }
 
-function readRow(reader: RowReader, place: RowPlace): ReadRow {
+function readRow(reader: RowReader, { row, line }: RowPlace): ReadRow {
   const draft = reader.read();
   const shown: PreviewRow = {
-    ...place,
+    row,
+    line,
     name: draft?.name ?? reader.text('name'),
     phone: draft?.phone ?? reader.text('phone'),
     stage: draft?.stage,
     createdAt: draft?.createdAt,
     unmatched: draft ? reader.unmatched : [],
   };
-  return { ...place, draft, problem: reader.problem, shown };
+  return { row, line, draft, problem: reader.problem, shown };
 }
 
 type KnownPerson = Pick<Lead, 'name' | 'phone'> & { line?: number };
