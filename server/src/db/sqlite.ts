@@ -81,6 +81,10 @@ export function connectSqlite(address: SqliteAddress, readonly: boolean): Connec
     dialect: dialectFor({
       prepare: source => statements.memo(source),
       close: () => handle.close(),
+      // How Kysely learns that SQLite has rolled back by itself, as it does on a full disk.
+      get inTransaction() {
+        return handle.inTransaction;
+      },
     }),
   });
   const betweenTransactions = <T>(work: () => T) =>
