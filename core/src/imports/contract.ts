@@ -2,7 +2,7 @@ import { array, lazy, number, object, type InferType } from 'yup';
 
 import { STAGES, type Instant, type Stage } from '../model';
 import { Refusal } from '../problems';
-import { choiceField, dayField, flagField, problem, stringField } from '../schemas';
+import { choiceField, dayField, flagField, problem, stringField, tameJson } from '../schemas';
 
 export const IMPORT_LIMITS = {
   rows: 5000,
@@ -56,6 +56,7 @@ const mappingField = object({
   notes: columns(),
 })
   .json()
+  .transform((parsed: unknown) => tameJson(parsed))
   .typeError(problem('mapping_invalid'))
   .default(undefined)
   .optional();

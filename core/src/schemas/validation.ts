@@ -16,10 +16,21 @@ export function problemOf(error: {
   return { code: 'invalid_value' };
 }
 
+const MAX_DEPTH = 8;
+
+/** Drops what makes yup itself throw: keys such as `toString`, and nesting that no input has. */
+export function tameJson(input: unknown, depth = 0): unknown {
+  if (typeof input !== 'object' || input === null) return input;
+  if (depth === MAX_DEPTH) return null;
+  if (Array.isArray(input)) return input.map(item => tameJson(item, depth + 1));
+  const entries = Object.entries(input).filter(([name]) => !(name in Object.prototype));
+  return Object.fromEntries(entries.map(([name, value]) => [name, tameJson(value, depth + 1)]));
+}
+
 /** Returns the clean input without unknown keys, or throws a 400 that names each bad field. */
 export function parseInput<S extends AnySchema>(schema: S, input: unknown): InferType<S> {
   try {
-    return schema.validateSync(input, {
+    return schema.validateSync(tameJson(input), {
       abortEarly: false,
       stripUnknown: true,
       disableStackTrace: true,

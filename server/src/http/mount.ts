@@ -9,20 +9,12 @@ import { acceptBodies } from './bodies';
 import { requestLanguage } from './errors';
 import type { Access, Grants, Route } from './route';
 
-/** yup throws a TypeError on a key such as `constructor` or `toString`, which no input has. */
-function withoutBuiltInNames(input: unknown): unknown {
-  if (Array.isArray(input)) return input.map(withoutBuiltInNames);
-  if (typeof input !== 'object' || input === null) return input;
-  const entries = Object.entries(input).filter(([name]) => !(name in Object.prototype));
-  return Object.fromEntries(entries.map(([name, value]) => [name, withoutBuiltInNames(value)]));
-}
-
 function parsedInputs({ params, query, body, bodyKind = 'json' }: Route, request: FastifyRequest) {
   const isParsed = bodyKind === 'json' || bodyKind === 'form';
   const inputs: Record<string, unknown> = {};
   if (params) inputs.params = parseInput(params, request.params);
-  if (query) inputs.query = parseInput(query, withoutBuiltInNames(request.query));
-  if (body && isParsed) inputs.body = parseInput(body, withoutBuiltInNames(request.body ?? {}));
+  if (query) inputs.query = parseInput(query, request.query);
+  if (body && isParsed) inputs.body = parseInput(body, request.body ?? {});
   return inputs;
 }
 
