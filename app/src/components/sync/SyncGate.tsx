@@ -8,6 +8,7 @@ import type { SyncAccount } from '@/services/sync/deviceSync';
 
 import { FirstSync } from './FirstSync';
 import { GateMessage } from './GateMessage';
+import { ReviewHost } from './ReviewHost';
 import { SyncProvider } from './SyncProvider';
 
 interface SyncGateProps {
@@ -19,7 +20,13 @@ interface SyncGateProps {
 }
 
 /** Opens the member's copy of the clinic, and shows its children once that is usable. */
-export function SyncGate({ account, onAccessLost, onSignOut, children }: SyncGateProps) {
+export function SyncGate({
+  account,
+  onAccessLost,
+  onSignOut,
+  onOpenLead,
+  children,
+}: SyncGateProps) {
   const { t } = useWords();
   const { opening, retry } = useDeviceSync(account, onAccessLost);
 
@@ -51,6 +58,7 @@ export function SyncGate({ account, onAccessLost, onSignOut, children }: SyncGat
   return (
     <SyncProvider running={opening} whileLoading={<FirstSync onSignOut={onSignOut} />}>
       {children}
+      <ReviewHost onOpenLead={onOpenLead} />
     </SyncProvider>
   );
 }

@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 
-import type { ReplicaChange, SqlReader } from '@/services/replica';
+import type { OutboxReader, ReplicaChange, SqlReader } from '@/services/replica';
 
 import { useSyncEngine } from './context';
 
@@ -19,7 +19,7 @@ interface ReplicaQueryOptions {
 /** Reads the device's copy, and again after each change while its screen is in view. */
 export function useReplicaQuery<T>(
   key: readonly unknown[],
-  read: (db: SqlReader) => Promise<T>,
+  read: (db: SqlReader, outbox: OutboxReader) => Promise<T>,
   { leadId, enabled, keepPrevious }: ReplicaQueryOptions = {}
 ) {
   const engine = useSyncEngine();
@@ -27,7 +27,9 @@ export function useReplicaQuery<T>(
     queryKey: [...REPLICA_KEY, ...key],
     // A read that a newer change has overtaken while it waited its turn is not worth running.
     queryFn: ({ signal }) =>
-      engine.read(db => (signal.aborted ? Promise.reject(new Error('Overtaken.')) : read(db))),
+      engine.read((db, outbox) =>
+        signal.aborted ? Promise.reject(new Error('Overtaken.')) : read(db, outbox)
+      ),
     meta: { leadId },
     enabled,
     subscribed: useIsInView(),

@@ -14,6 +14,7 @@ import { changedFields, isSameValue } from './changedFields';
 import { Emitter } from './emitter';
 import { Exchange, type AccessLoss, type Setback } from './exchange';
 import { queueCommand } from './queueing';
+import { decide, type Decision } from './review/decisions';
 import { SyncLoop, type LoadProgress, type SyncClock } from './syncLoop';
 import type { SyncTransport } from './transport';
 
@@ -114,6 +115,17 @@ export class SyncEngine extends Emitter<EngineEvents> {
     if (Object.keys(changes).length === 0) return this.read(db => findLead(db, opened.id));
     const command = { type: 'editLead', leadId: opened.id, changes, allowDuplicate } as const;
     return this.queue(command, opened, this.now());
+  }
+
+  /** Settles a command in review. One that is already settled, or erased, is left alone. */
+  async resolve(key: string, decision: Decision): Promise<void> {
+    await this.replica.write(async write => {
+      const entry = await write.outbox.find(key);
+      const { directory } = write.state;
+      if (entry?.state !== 'review' || !directory) return;
+      await decide({ write, entry, directory, newId: this.newId, now: this.now() }, decision);
+    });
+    this.wake();
   }
 
   /** Something may have changed on the server, or the way to it. */

@@ -1,0 +1,46 @@
+import { DuplicateSheet } from '@/components/leads/DuplicateSheet';
+import { useStoreSelector } from '@/hooks/store';
+import { patientOf } from '@/hooks/sync/useEntryWords';
+import { useReview } from '@/hooks/sync/useReview';
+import { SERVER_FAILED } from '@/services/sync/exchange';
+
+import { ConflictSheet } from './ConflictSheet';
+import { RefusalSheet } from './RefusalSheet';
+
+interface ReviewHostProps {
+  onOpenLead: (leadId: string) => void;
+}
+
+/** Shows the right sheet for the command under review, over whichever screen is open. */
+export function ReviewHost({ onOpenLead }: ReviewHostProps) {
+  const key = useStoreSelector(({ sync }) => sync.reviewing);
+  return key === null ? null : <OpenReview key={key} entryKey={key} onOpenLead={onOpenLead} />;
+}
+
+function OpenReview({ entryKey, onOpenLead }: ReviewHostProps & { entryKey: string }) {
+  const { reviewCase, ...review } = useReview(entryKey);
+  if (!reviewCase) return null;
+  const { entry, target, matches } = reviewCase;
+  const { command, opened, cause } = entry;
+
+  if (cause?.code === 'duplicate') {
+    return (
+      <DuplicateSheet
+        name={patientOf(entry)}
+        matches={matches}
+        error={review.failure}
+        onClose={review.close}
+        onSaveAnyway={() => review.decide({ kind: 'resend', allowDuplicate: true })}
+        onOpen={({ id }) => {
+          if (command.type === 'createLead') review.decide({ kind: 'useExisting', leadId: id });
+          else review.close();
+          onOpenLead(id);
+        }}
+      />
+    );
+  }
+  if (command.type === 'editLead' && opened && target && cause?.code !== SERVER_FAILED) {
+    return <ConflictSheet {...{ entry, opened, target, review }} changes={command.changes} />;
+  }
+  return <RefusalSheet entry={entry} target={target} review={review} />;
+}

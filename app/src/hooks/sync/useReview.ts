@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Decision } from '@/services/sync/review/decisions';
+import { readReviewCase } from '@/services/sync/review/reviewCase';
+import { reviewClosed, reviewOpened } from '@/store/slices/syncSlice';
+
+import { useAction } from '../forms/useAction';
+import { useStoreDispatch } from '../store';
+
+import { useSyncEngine } from './context';
+import { useReplicaChanges } from './useChanges';
+
+/** One command in review. It is read once, so Apply rests on exactly what the sheet showed. */
+export function useReview(key: string) {
+  const engine = useSyncEngine();
+  const dispatch = useStoreDispatch();
+  const close = () => void dispatch(reviewClosed());
+  const { data: reviewCase } = useQuery({
+    queryKey: ['review', key],
+    queryFn: async () => {
+      const found = await engine
+        .read((db, outbox) => readReviewCase(db, outbox, key))
+        .catch(() => null);
+      if (!found) close();
+      return found;
+    },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  useReplicaChanges(({ erased }) => {
+    if (!reviewCase) return;
+    const { entry, target, matches } = reviewCase;
+    const shown = [entry.command.leadId, target?.id, ...matches.map(({ id }) => id)];
+    if (erased.some(id => shown.includes(id))) close();
+  });
+
+  /** Goes on to the same lead's next command in review, if it has one. */
+  async function settle(decision: Decision): Promise<void> {
+    await engine.resolve(key, decision);
+    const leadId =
+      decision.kind === 'useExisting' ? decision.leadId : reviewCase?.entry.command.leadId;
+    const unsettled = await engine.read((_, outbox) => outbox.unsettled());
+    const next = unsettled.find(each => each.state === 'review' && each.command.leadId === leadId);
+    close();
+    if (next) dispatch(reviewOpened(next.key));
+  }
+  const { run: decide, busy, failure } = useAction(settle);
+
+  return { reviewCase, decide, busy, failure, close };
+}
+
+export type Review = Omit<ReturnType<typeof useReview>, 'reviewCase'>;
