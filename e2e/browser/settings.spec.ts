@@ -1,0 +1,236 @@
+import { readFile } from 'node:fs/promises';
+
+import { button, field, heading } from '../support/controls';
+import { checkScreen, expect, signIn, submitSignInForm, test } from '../support/fixtures';
+
+const row = (page, name) => page.getByRole('button', { name });
+const sheet = page => page.getByRole('dialog').last();
+
+async function saveName(page, name) {
+  await field(sheet(page), 'Name').fill(name);
+  await button(sheet(page), 'Save').click();
+}
+
+test('staff see only Profile and Appearance, even by address', async ({ page, clinic }) => {
+  await signIn(page, await clinic.addMember({ role: 'staff' }), 'settings/team');
+  await expect(row(page, 'Profile')).toBeVisible();
+  await expect(row(page, 'Appearance')).toBeVisible();
+  await expect(
+    row(page, /Team|Exam|Loss|time zone|Integrations|Import|Export|Privacy/)
+  ).toHaveCount(0);
+});
+
+test('a member changes their name and password, signs out, and deletes the account', async ({
+  page,
+  clinic,
+}) => {
+  const staff = await clinic.addMember({ role: 'staff' });
+  await signIn(page, staff, 'settings/profile');
+  await field(page, 'Name').fill('Rita Souza');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved')).toBeVisible();
+  await button(page, 'Back').click();
+  await row(page, /Profile Rita Souza/).click();
+
+  await row(page, 'Change password').click();
+  await field(page, 'Current password').fill('not it');
+  await field(page, 'New password').fill('my new password');
+  await button(sheet(page), 'Save').click();
+  await expect(page.getByText('This is not your current password.')).toBeVisible();
+  await checkScreen(page, 'change-password');
+  await field(page, 'Current password').fill(staff.password);
+  await button(sheet(page), 'Save').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+
+  await row(page, 'Sign out').click();
+  await submitSignInForm(page, { ...staff, password: 'my new password' });
+  await expect(heading(page, 'Funnel')).toBeVisible();
+  await page.goto('/app/settings/profile');
+  await row(page, 'Delete my account').click();
+  await field(page, 'Current password').fill('my new password');
+  await button(page, 'Delete').click();
+  await submitSignInForm(page, { ...staff, password: 'my new password' });
+  await expect(page.getByText('The email or password is wrong.')).toBeVisible();
+});
+
+test('an admin invites someone, copies the link and cancels it', async ({ page, clinic }) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn(page, clinic.admin, 'settings/team');
+  await expect(page.getByText(/set PUBLIC_URL/)).toBeVisible();
+  await button(page, 'Invite someone').click();
+  await field(page, 'Name').fill('Rita Souza');
+  await field(page, 'Email').fill(clinic.admin.email);
+  await button(page, 'Create invite link').click();
+  await expect(page.getByText('This person is already on the team.')).toBeVisible();
+
+  await field(page, 'Email').fill('rita@example.com');
+  await button(page, 'Create invite link').click();
+  await button(page, 'Copy link').click();
+  await expect(button(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('/app/invite?code=');
+  await checkScreen(page, 'invite-ready');
+
+  await button(page, 'Back').click();
+  await button(page, 'Cancel the invite to Rita Souza').click();
+  await expect(heading(page, 'Invited')).toBeHidden();
+});
+
+test('an admin changes a role, makes a reset link, deactivates and reactivates', async ({
+  page,
+  clinic,
+  openDevice,
+}) => {
+  const rita = await clinic.addMember({ role: 'staff', name: 'Rita Souza' });
+  const heir = await clinic.addMember({ role: 'staff', name: 'Paulo Lima' });
+  await rita.post('/leads', { name: 'Ana Teste', phone: '11912345678' });
+  const ritas = await openDevice(rita, { path: 'settings' });
+  await signIn(page, clinic.admin, 'settings/team');
+  await row(page, /Rita Souza/).click();
+
+  await page.getByRole('radio', { name: 'Admin' }).click();
+  await expect(row(ritas, 'Team')).toBeVisible();
+
+  await button(page, 'Password reset link').click();
+  await expect(sheet(page)).toContainText('/app/reset-password?code=');
+  await page.keyboard.press('Escape');
+
+  await button(page, 'Deactivate').click();
+  await page.getByRole('radio', { name: 'Paulo Lima' }).click();
+  await checkScreen(page, 'deactivate');
+  await button(sheet(page), 'Deactivate').click();
+  await expect(heading(ritas, 'Ask your admin for an invite')).toBeVisible();
+  expect((await heir.get('/leads')).body.leads[0].ownerId).toBe(heir.memberId);
+
+  await button(page, 'Reactivate').click();
+  await expect(button(page, 'Password reset link')).toBeVisible();
+  await button(ritas, 'Retry').click();
+  await expect(heading(ritas, 'Funnel')).toBeVisible();
+});
+
+test('an admin adds, renames, archives and restores exams', async ({ page, clinic }) => {
+  await signIn(page, clinic.admin, 'settings/exams');
+  await expect(page.getByText('No exams yet')).toBeVisible();
+  await button(page, 'Add exam').click();
+  await saveName(page, 'Ressonância');
+  await button(page, 'Rename Ressonância').waitFor();
+
+  await button(page, 'Add exam').click();
+  await saveName(page, 'RESSONANCIA');
+  await expect(page.getByText('The catalog already has an exam with this name.')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveValue('RESSONANCIA');
+  await saveName(page, 'Raio X');
+
+  await button(page, 'Rename Raio X').click();
+  await saveName(page, 'Raio-X');
+  await button(page, 'Archive Raio-X').click();
+  await expect(heading(page, 'Archived')).toBeVisible();
+  await button(page, 'Restore Raio-X').click();
+  await expect(heading(page, 'Archived')).toBeHidden();
+});
+
+test('an admin edits the loss reasons, and the clinic’s name and zone', async ({
+  page,
+  clinic,
+}) => {
+  await clinic.admin.patch('/clinic', { lossReasons: ['Price', 'Other'] });
+  await signIn(page, clinic.admin, 'settings/loss-reasons');
+  await button(page, 'Add reason').click();
+  await saveName(page, 'price');
+  await expect(page.getByText('This reason is already on the list.')).toBeVisible();
+  await saveName(page, 'Too far');
+  await button(page, 'Rename Price').click();
+  await saveName(page, 'Cost');
+  await button(page, 'Remove Other').click();
+  await expect(button(page, 'Remove Other')).toBeHidden();
+
+  await button(page, 'Back').click();
+  await row(page, 'Name and time zone').click();
+  await field(page, 'Clinic name').fill('Imagem Norte');
+  await row(page, /^Time zone/).click();
+  await page.getByRole('radio', { name: /Manaus/ }).click();
+  await button(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await clinic.admin.get('/leads')).body.clinic)
+    .toMatchObject({
+      name: 'Imagem Norte',
+      timeZone: 'America/Manaus',
+      lossReasons: ['Cost', 'Too far'],
+    });
+});
+
+test('offline, a setting says that it needs a connection and keeps the text', async ({
+  page,
+  clinic,
+}) => {
+  await signIn(page, clinic.admin, 'settings/exams');
+  await button(page, 'Add exam').click();
+  await page.context().setOffline(true);
+  await saveName(page, 'Mamografia');
+  await expect(page.getByText('This needs a connection to the server.')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await button(sheet(page), 'Save').click();
+  await expect(button(page, 'Rename Mamografia')).toBeVisible();
+});
+
+test('Privacy exports one person’s data, then erases it', async ({ page, clinic }) => {
+  const person = { name: 'Inês Araújo', phone: '31988887777', notes: 'Prefers mornings' };
+  await clinic.admin.post('/leads', person);
+  await clinic.admin.post('/leads', { name: 'Ana Teste', phone: '11912345678' });
+  await signIn(page, clinic.admin, 'settings/privacy');
+  await page.getByLabel('Search by name or phone').fill('ines');
+  await expect(row(page, /Ana Teste/)).toBeHidden();
+  await row(page, /Inês Araújo/).click();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Export personal data').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(person.notes);
+  await checkScreen(page, 'personal-data');
+
+  await button(page, 'Erase personal data').click();
+  await button(page, 'Erase').click();
+  await expect(page.getByText('Try part of the name or phone.')).toBeVisible();
+  const { leads } = (await clinic.admin.get('/leads')).body;
+  expect(leads.map(({ name }) => name)).toEqual(['Ana Teste']);
+});
+
+for (const { colorScheme, locale, width, back, rows } of [
+  {
+    colorScheme: 'light',
+    locale: 'en-US',
+    width: 390,
+    back: 'Back',
+    rows: ['Profile', 'Appearance', 'Team', 'Exam catalog', 'Loss reasons', 'Name and', 'Privacy'],
+  },
+  {
+    colorScheme: 'dark',
+    locale: 'pt-BR',
+    width: 320,
+    back: 'Voltar',
+    rows: ['Perfil', 'Aparência', 'Equipe', 'Catálogo', 'Motivos', 'Nome e fuso', 'Privacidade'],
+  },
+]) {
+  test(`every page of Settings is accessible: ${colorScheme}, ${locale}`, async ({
+    clinic,
+    openDevice,
+  }) => {
+    const { admin } = clinic;
+    await clinic.addMember({ role: 'staff', name: 'Maria Aparecida dos Santos Albuquerque' });
+    await admin.post('/invites', { name: 'Rita Souza', email: 'rita@example.com', role: 'staff' });
+    await admin.post('/exams', { name: 'Ressonância magnética do joelho' });
+    await admin.post('/leads', { name: 'Ana Teste', phone: '11912345678' });
+    const viewport = { width, height: 844 };
+    const page = await openDevice(admin, { path: 'settings', colorScheme, locale, viewport });
+
+    await checkScreen(page, `settings-${colorScheme}`);
+    for (const [index, name] of rows.entries()) {
+      await row(page, name).click();
+      await expect(page.getByRole('heading', { name })).toBeVisible();
+      await checkScreen(page, `settings-${colorScheme}-${index}`);
+      await button(page, back).click();
+    }
+  });
+}

@@ -1,0 +1,11 @@
+import type { Locator, Page } from '@playwright/test';
+
+export const button = (within: Page | Locator, name: string) =>
+  within.getByRole('button', { name, exact: true });
+
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
+/** Screens below the top of a stack stay in the page, with their fields. */
+export const field = (within: Page | Locator, label: string) =>
+  within.getByRole('textbox', { name: label, exact: true });
