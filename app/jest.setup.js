@@ -35,3 +35,13 @@ jest.mock('expo-secure-store', () => {
 });
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// Unused results would be kept on timers, which stop Jest from exiting.
+const { queryClient } = require('@/services/api/queryClient');
+
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+beforeEach(() => queryClient.clear());

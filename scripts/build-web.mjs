@@ -5,6 +5,7 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { runExpo } from './lib/expo.mjs';
 import { root } from './lib/steps.mjs';
+import { writeServiceWorker } from './service-worker.mjs';
 
 const BASE_PATH = '/app';
 const webDir = join(root, 'dist/web');
@@ -36,4 +37,5 @@ runExpo(['export', '--platform', 'web', '--output-dir', webDir], {
   env: { WEB_BASE_PATH: BASE_PATH },
 });
 preloadFonts();
+await writeServiceWorker(webDir);
 precompress();

@@ -3,6 +3,7 @@ export const STORED = {
   appearance: 'appearance',
   credential: 'credential',
   deviceId: 'device-id',
+  owedWipe: 'owed-wipe',
   ringTimes: 'ring-times',
   serverUrl: 'server-url',
 } as const;

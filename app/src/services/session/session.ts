@@ -1,21 +1,15 @@
-import type { Membership } from '@clinic-crm/core/model';
+import type { MeAnswer } from '@clinic-crm/core/accounts';
 import { randomUUID } from 'expo-crypto';
 
 import { ALLOWS_PLAIN_HTTP } from '@/config';
-import { queryClient } from '@/services/api';
 import { api, bindApi, offerRetry } from '@/services/api/api';
 import { createApiClient, type ServerConnection } from '@/services/api/apiClient';
 import { clearSharedFiles } from '@/services/files';
-import { clearNotifications } from '@/services/notifications';
-import { wipeDeviceCopy } from '@/services/sync/deviceSync';
 
 import { readServerAddress } from './serverAddress';
 import { afterRefusal, statusOf, type SessionState } from './sessionState';
 import { loadSession, saveCredential, saveServerUrl, type Credential } from './storedSession';
-
-interface MeAnswer {
-  membership: Membership | null;
-}
+import { oweWipe, wipeIfOwed } from './wipe';
 
 const ignore = () => undefined;
 
@@ -43,11 +37,10 @@ class Session {
       serverUrl: this.serverUrl,
       credential: this.credential,
     } = await loadSession());
+    await wipeIfOwed().catch(ignore);
     this.publish();
-    clearSharedFiles();
-    // The app may have been closed in the middle of signing out.
-    if (!this.credential) this.changes = this.wipe().catch(ignore);
     this.refreshQuietly();
+    clearSharedFiles();
   }
 
   connection(token = this.credential?.token ?? null): ServerConnection {
@@ -136,25 +129,19 @@ class Session {
     // With a token left, it is the membership that ended, and nobody can send its outbox.
     const dropsOutbox = forget || next !== null;
 
+    if (memberLeft) {
+      const { serverUrl } = this;
+      await oweWipe(dropsOutbox ? { formerMember: { serverUrl, memberId } } : {});
+    }
     await saveCredential(next);
     if (memberLeft) {
       // The old member's screens close before the wipe, and the new one's open after it.
       this.credential = next && { ...next, membership: null };
       this.publish();
-      await this.wipe(dropsOutbox ? memberId : undefined);
+      await wipeIfOwed();
     }
     this.credential = next;
     this.publish();
-  }
-
-  private async wipe(outboxOwner?: string): Promise<void> {
-    queryClient.clear();
-    clearSharedFiles();
-    const { serverUrl } = this;
-    await Promise.all([
-      clearNotifications(),
-      wipeDeviceCopy(outboxOwner === undefined ? undefined : { serverUrl, memberId: outboxOwner }),
-    ]);
   }
 
   private publish(): void {
