@@ -84,9 +84,13 @@ async function resend(
   { leadId, allowDuplicate, replacements }: Extract<Decision, { kind: 'resend' }>
 ): Promise<string> {
   const { write, entry, directory, newId } = deciding;
-  // A key keeps its refusal for ever. After a server failure the outcome is unknown, so the key stays.
-  const isUndecided = entry.cause?.code === SERVER_FAILED;
-  const key = isUndecided ? entry.key : newId();
+  if (entry.cause?.code === SERVER_FAILED) {
+    // It may have been applied after all, which only the same request with the same key can tell.
+    await write.outbox.update({ ...entry, state: 'queued', cause: undefined });
+    return entry.command.leadId;
+  }
+  // A key keeps its refusal for ever.
+  const key = newId();
   let command: LeadCommand = { ...entry.command, leadId: leadId ?? entry.command.leadId };
   if (command.type === 'createLead') {
     command = { ...command, fields: repaired(command.fields, directory, null, replacements) };
@@ -95,7 +99,7 @@ async function resend(
   if (allowDuplicate && (command.type === 'createLead' || command.type === 'editLead')) {
     command = { ...command, allowDuplicate };
   }
-  if (!isUndecided) command = withOwnReminder(command, entry, newId());
+  command = withOwnReminder(command, entry, newId());
   await write.outbox.update({ ...entry, key, command, state: 'queued', cause: undefined });
   return command.leadId;
 }

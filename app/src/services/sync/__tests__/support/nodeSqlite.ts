@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 import type { SqlDriver } from '@/services/replica/sql';
 
 /** Real SQLite behind the interface that expo-sqlite fills in the app. */
-export function openNodeSqlite(path = ':memory:'): SqlDriver & { close: () => void } {
+export function openNodeSqlite(path = ':memory:'): SqlDriver & { connection: Database.Database } {
   const connection = new Database(path);
   const statements = new Map<string, Database.Statement>();
   const prepared = (sql: string) => {
@@ -17,6 +17,6 @@ export function openNodeSqlite(path = ':memory:'): SqlDriver & { close: () => vo
       later(() => prepared(sql).all(params) as Row[]),
     run: (sql, params = []) => later(() => void prepared(sql).run(params)),
     script: sql => later(() => void connection.exec(sql)),
-    close: () => void connection.close(),
+    connection,
   };
 }
