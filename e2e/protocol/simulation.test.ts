@@ -62,9 +62,14 @@ describe('the simulation catches a protocol that', { timeout: TIME_LIMIT_MS }, (
   test('does not check versions', async () => {
     await caught(async (request, deliver) => {
       const id = request.method === 'PATCH' && /^\/leads\/(.+)/.exec(request.path)?.[1];
-      const stored = id && (await server.db.selectFrom('leads').select('doc').where('id', '=', id).execute()).at(-1);
+      const stored =
+        id &&
+        (await server.db.selectFrom('leads').select('doc').where('id', '=', id).execute()).at(-1);
       if (!stored) return deliver(request);
-      return deliver({ ...request, body: { ...request.body, version: JSON.parse(stored.doc).version } });
+      return deliver({
+        ...request,
+        body: { ...request.body, version: JSON.parse(stored.doc).version },
+      });
     }).toThrow('nothing is overwritten unseen');
   });
 });

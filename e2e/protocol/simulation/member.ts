@@ -128,6 +128,10 @@ export class SimulatedMember {
     const chosen = chosenChanges(compareEdit(opened!, command.changes, this.look(target)), {});
     const directory = this.device.engine.directory!;
     const replacements = { lossReason: directory.clinic.lossReasons[0] };
-    return { kind: 'applyEdit', target, changes: repaired(chosen, directory, target, replacements) };
+    return {
+      kind: 'applyEdit',
+      target,
+      changes: repaired(chosen, directory, target, replacements),
+    };
   }
 }

@@ -59,14 +59,22 @@ export async function openOffice(
   }
 
   function receiveMessage() {
-    const message = { from: patients.phone().slice(1), name: patients.name(), text: patients.word() };
-    return succeeds(postSigned(server.url + link.body.webhookPath, APP_SECRET, textDelivery([message])));
+    const message = {
+      from: patients.phone().slice(1),
+      name: patients.name(),
+      text: patients.word(),
+    };
+    return succeeds(
+      postSigned(server.url + link.body.webhookPath, APP_SECRET, textDelivery([message]))
+    );
   }
 
   const archiveExam = () =>
     succeeds(admin.patch(`/exams/${random.pick(examIds)}`, { archived: random.chance(0.6) }));
   const changeReasons = () =>
-    succeeds(admin.patch('/clinic', { lossReasons: ['Other', random.pick(['Price', 'Distance'])] }));
+    succeeds(
+      admin.patch('/clinic', { lossReasons: ['Other', random.pick(['Price', 'Distance'])] })
+    );
 
   return () =>
     random.weighted<() => Promise<unknown>>([

@@ -13,7 +13,12 @@ import type { TestDevice } from '../support/testDevice';
 import { wordsIn } from './patients';
 
 /** Each field that an edit can overwrite, and the value that identifies one write to it. */
-const WATCHED = { name: 'name', notes: 'notes', stage: 'lastMoveId', undoMove: 'lastMoveId' } as const;
+const WATCHED = {
+  name: 'name',
+  notes: 'notes',
+  stage: 'lastMoveId',
+  undoMove: 'lastMoveId',
+} as const;
 
 interface Work {
   device: TestDevice;

@@ -98,13 +98,20 @@ export async function simulate(server: TestServer, seed: number, sabotage?: Sabo
     await expectEqualToServer(device, rows);
     expect(device.outboxSize(), 'only reviews stay').toBe((await device.inReview()).length);
     const text = device.bytes().toString('latin1') + JSON.stringify(rows);
-    expect(erasedWords.filter(word => text.includes(word)), 'no erased text remains').toEqual([]);
+    expect(
+      erasedWords.filter(word => text.includes(word)),
+      'no erased text remains'
+    ).toEqual([]);
     device.close();
   }
   return referee.outcomes;
 }
 
-async function releaseWaitingWork(device: TestDevice, referee: Referee, settle: () => Promise<void>) {
+async function releaseWaitingWork(
+  device: TestDevice,
+  referee: Referee,
+  settle: () => Promise<void>
+) {
   while (device.engine.standing.pending > 0) {
     for (const { key } of await device.inReview()) {
       await referee.witness(device, () => device.engine.resolve(key, { kind: 'discard' }));

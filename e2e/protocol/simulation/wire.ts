@@ -32,7 +32,8 @@ export class Wire {
     return (request, deliver) =>
       new Promise(answer => {
         if (this.cutOff.has(device)) return answer({ kind: 'unreachable' });
-        const paged = this.isFaulty && request.method === 'GET' ? this.inSmallPages(request) : request;
+        const paged =
+          this.isFaulty && request.method === 'GET' ? this.inSmallPages(request) : request;
         const arrive = () => this.referee.watchDelivery(paged, () => this.sabotage(paged, deliver));
         this.inFlight.push(() => this.carry(arrive, answer));
       });
@@ -69,7 +70,10 @@ export class Wire {
 
   private inSmallPages(request: SyncRequest): SyncRequest {
     const limit = this.random.pick([1, 3, 100, 100]);
-    return { ...request, path: `${request.path}${request.path.includes('?') ? '&' : '?'}limit=${limit}` };
+    return {
+      ...request,
+      path: `${request.path}${request.path.includes('?') ? '&' : '?'}limit=${limit}`,
+    };
   }
 
   private takeFrom<T>(items: T[]): T | undefined {

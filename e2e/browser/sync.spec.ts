@@ -1,0 +1,232 @@
+import type { Page } from '@playwright/test';
+
+import { cardIn, columnOf, dragToTray } from '../support/board';
+import { checkScreen, expect, signIn, test } from '../support/fixtures';
+import { addLead, choose, leadsOnServer, press, textbox, typeNewLead } from '../support/leads';
+import { logNote, pendingMarks, statusLine, typeNotes } from '../support/sync';
+
+/** Whether the text is anywhere in the files that the browser keeps for the app. */
+const isInStorage = (page: Page, text: string) =>
+  page.evaluate(async wanted => {
+    async function holds(folder: FileSystemDirectoryHandle): Promise<boolean> {
+      for await (const entry of folder.values()) {
+        const isFound =
+          entry.kind === 'file'
+            ? (await (await entry.getFile()).text()).includes(wanted)
+            : await holds(entry);
+        if (isFound) return true;
+      }
+      return false;
+    }
+    return holds(await navigator.storage.getDirectory());
+  }, text);
+
+test('a move reaches a colleague at once, and each sees who has a lead open', async ({
+  page,
+  clinic,
+  openDevice,
+}) => {
+  await addLead(clinic.admin, { name: 'Ana Teste' });
+  const other = await openDevice(await clinic.addMember({ name: 'Rafael Souza' }));
+  await signIn(page, clinic.admin);
+  await expect(statusLine(page)).toContainText('Up to date');
+
+  await dragToTray(page, cardIn(page, 'Ana Teste'), 'In negotiation');
+  await cardIn(columnOf(other, 'In negotiation'), 'Ana Teste').click();
+  await cardIn(page, 'Ana Teste').click();
+  const viewer = page.getByText('Rafael Souza also has this lead open');
+  await expect(viewer).toBeVisible();
+  await press(other, 'Back');
+  await expect(viewer).toHaveCount(0);
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow', colorScheme: 'dark' });
+
+  test('the app opens offline, keeps work across a restart, and caches no data', async ({
+    page,
+    context,
+    clinic,
+  }) => {
+    await addLead(clinic.admin, { name: 'Ana Teste' });
+    await signIn(page, clinic.admin);
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await context.setOffline(true);
+    await page.reload();
+
+    await dragToTray(page, cardIn(page, 'Ana Teste'), 'Done');
+    await typeNewLead(page, 'Bruno Lima', '21 99876-5432');
+    await press(page, 'Save');
+    await expect(statusLine(page)).toContainText('Offline · 2 pending');
+    await page.reload();
+    await expect(pendingMarks(cardIn(page, 'Bruno Lima'))).toBeVisible();
+    await statusLine(page).click();
+    await expect(page.getByRole('group', { name: 'Pending' })).toContainText(
+      /Change to Ana Teste.*Stage: Done.*New lead: Bruno Lima/
+    );
+    await checkScreen(page, 'sync-offline-dark');
+
+    await context.setOffline(false);
+    await expect(page.getByRole('group', { name: 'Pending' })).toHaveCount(0);
+    expect(await leadsOnServer(clinic.admin)).toMatchObject([{ stage: 'done' }, { stage: 'new' }]);
+    const cached = await page.evaluate(async () => {
+      const stores = await Promise.all((await caches.keys()).map(name => caches.open(name)));
+      const requests = await Promise.all(stores.map(store => store.keys()));
+      return requests.flat().map(({ url }) => new URL(url).pathname);
+    });
+    expect(cached.filter(path => !/^\/app\/.+\.\w+$/.test(path))).toEqual([]);
+  });
+});
+
+test('with the socket blocked, the 30 s poll still brings changes', async ({ page, clinic }) => {
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await page.clock.install();
+  await signIn(page, clinic.admin);
+  await expect(statusLine(page)).toContainText('Up to date');
+
+  await addLead(clinic.admin, { name: 'Ana Teste' });
+  await page.clock.fastForward(30_000);
+  await expect(cardIn(page, 'Ana Teste')).toBeVisible();
+});
+
+test('the same patient entered offline joins the existing lead, notes and history too', async ({
+  page,
+  context,
+  clinic,
+}) => {
+  await signIn(page, clinic.admin);
+  await context.setOffline(true);
+  await typeNewLead(page, 'Ana T', '11 91234-5678');
+  await textbox(page, 'Notes').fill('Afraid of the scanner');
+  await press(page, 'Save');
+  await cardIn(page, 'Ana T').click();
+  await logNote(page, 'Will ring back');
+  await addLead(clinic.admin, { name: 'Ana Teste', phone: '+5511912345678' });
+
+  await context.setOffline(false);
+  await press(page, 'Open existing');
+  const sheet = page.getByRole('dialog', { name: 'Add this to the existing lead?' });
+  await expect(sheet.getByRole('checkbox', { name: 'Afraid of the scanner' })).toBeChecked();
+  await checkScreen(page, 'review-duplicate');
+  await press(sheet, 'Apply');
+
+  await expect(page.getByRole('heading', { name: 'Ana Teste' })).toBeVisible();
+  await expect(page.getByText('Will ring back')).toBeVisible();
+  await expect
+    .poll(() => leadsOnServer(clinic.admin))
+    .toMatchObject([{ name: 'Ana Teste', notes: 'Afraid of the scanner' }]);
+});
+
+test('refused work waits across a restart, and can still be saved', async ({
+  page,
+  context,
+  clinic,
+}) => {
+  const ana = await addLead(clinic.admin, { name: 'Ana Teste' });
+  await addLead(clinic.admin, { name: 'Bruno Lima' });
+  await signIn(page, clinic.admin);
+  await context.setOffline(true);
+  await dragToTray(page, cardIn(page, 'Bruno Lima'), 'Lost');
+  await choose(page, 'Price');
+  await press(page, 'Mark as lost');
+  await cardIn(page, 'Ana Teste').click();
+  await logNote(page, 'Wants a Saturday');
+  await clinic.admin.delete(`/leads/${ana.id}`);
+  await clinic.admin.patch('/clinic', { lossReasons: ['Too expensive'] });
+  await context.setOffline(false);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goto('/app/');
+  await expect(statusLine(page)).toContainText('2 need review');
+  await statusLine(page).click();
+  await checkScreen(page, 'sync-review');
+  await press(page.getByRole('group', { name: 'Change to Bruno Lima' }), 'Review');
+  await expect(page.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  await checkScreen(page, 'review-loss-reason');
+  await page.getByRole('button', { name: /New reason/ }).click();
+  await choose(page, 'Too expensive');
+  await press(page, 'Apply');
+  await press(page.getByRole('group', { name: 'Interaction with Ana Teste' }), 'Review');
+  await expect(page.getByRole('dialog')).toContainText('Wants a Saturday');
+  await checkScreen(page, 'review-deleted');
+  await press(page, 'Save as a new lead');
+
+  await expect
+    .poll(async () => (await clinic.admin.get('/interactions')).body.interactions)
+    .toMatchObject([{ move: { lossReason: 'Too expensive' } }, { text: 'Wants a Saturday' }]);
+});
+
+test('an erasure closes the open form and leaves no byte in the browser', async ({
+  page,
+  clinic,
+}) => {
+  const lead = await addLead(clinic.admin, { name: 'Zuleica Apagada' });
+  await signIn(page, clinic.admin, `funnel/lead/${lead.id}`);
+  await typeNotes(page, 'Half a sentence');
+  expect(await isInStorage(page, 'Zuleica')).toBe(true);
+
+  await clinic.admin.post(`/leads/${lead.id}/erase`);
+  await expect(textbox(page, 'Notes')).toHaveCount(0);
+  await expect(page.getByText('Zuleica')).toHaveCount(0);
+  await expect(async () => expect(await isInStorage(page, 'uleica')).toBe(false)).toPass();
+});
+
+test('an admin signs a device out, which wipes its copy', async ({ page, clinic, openDevice }) => {
+  await addLead(clinic.admin, { name: 'Ana Teste' });
+  const staff = await clinic.addMember({ name: 'Rafael Souza' });
+  await staff.post('/auth/logout');
+  const other = await openDevice(staff);
+  await signIn(page, clinic.admin, 'funnel/sync');
+  const signOut = page.getByRole('button', { name: /^Sign out .*Rafael Souza/ });
+  await expect(signOut).toBeVisible();
+  await checkScreen(page, 'sync-devices');
+
+  await signOut.click();
+  await press(page, 'Sign it out');
+  await expect(signOut).toHaveCount(0);
+  await expect(other.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+  await expect(async () => expect(await isInStorage(other, 'Ana Teste')).toBe(false)).toPass();
+});
+
+test('a second tab waits, and takes over when the first closes', async ({
+  page,
+  context,
+  clinic,
+}) => {
+  await addLead(clinic.admin, { name: 'Ana Teste' });
+  await signIn(page, clinic.admin);
+  const second = await context.newPage();
+  await second.goto('/app/');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await checkScreen(second, 'other-tab');
+
+  await page.close();
+  await expect(cardIn(second, 'Ana Teste')).toBeVisible();
+});
+
+test.describe('in Portuguese on a small phone', () => {
+  test.use({ locale: 'pt-BR', colorScheme: 'dark', viewport: { width: 320, height: 640 } });
+
+  test('a conflict can be put off, and discarded from the Sync screen', async ({
+    page,
+    clinic,
+  }) => {
+    const lead = await addLead(clinic.admin, { name: 'Maria Aparecida dos Santos' });
+    const staff = await clinic.addMember({ name: 'Rafael Souza' });
+    await signIn(page, clinic.admin, `funnel/lead/${lead.id}`);
+    await press(page, 'Editar');
+    await textbox(page, 'Observações').fill('Prefere de manhã');
+    await staff.patch(`/leads/${lead.id}`, { version: 1, notes: 'Pediu orçamento' });
+    await press(page, 'Salvar');
+    await expect(page.getByRole('dialog', { name: 'Atualizado por outro membro' })).toBeVisible();
+    await checkScreen(page, 'conflict-small');
+
+    await page.goto('/app/funnel/sync');
+    await expect(page.getByText('1 para revisar').last()).toBeVisible();
+    await checkScreen(page, 'sync-small');
+    await press(page, 'Descartar');
+    await press(page.getByRole('dialog'), 'Descartar');
+    await expect(page.getByText('Tudo em dia').last()).toBeVisible();
+    expect(await leadsOnServer(clinic.admin)).toMatchObject([{ notes: 'Pediu orçamento' }]);
+  });
+});
