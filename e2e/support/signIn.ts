@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { DEVICE_HEADER } from '@clinic-crm/core/sync';
 import type { Page } from '@playwright/test';
 
-import { STORED } from '../../app/src/constants/storage';
-
 export interface Login {
   email: string;
   password: string;
@@ -23,9 +21,10 @@ export async function storeSession(page: Page, url: string, login: Login): Promi
   const { membership } = (await me.json()) as { membership: unknown };
 
   await page.goto(`${url}/health`);
+  // The keys are those of app/src/constants/storage.ts, which Playwright would load as CommonJS.
   await page.evaluate(
     entries => Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value)),
-    { [STORED.deviceId]: deviceId, [STORED.credential]: JSON.stringify({ token, membership }) }
+    { 'device-id': deviceId, credential: JSON.stringify({ token, membership }) }
   );
 }
 

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 
 import { DEVICE_HEADER, KEY_HEADER } from '@clinic-crm/core/sync';
 
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 import { errorShape } from './errors';
 import type { Access, BodyKind, Route } from './route';
@@ -61,7 +61,7 @@ export async function documentRoutes(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Clinic CRM', version },
+      info: { title: 'Clinic CRM', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     refResolver: { buildLocalReference: ({ $id }) => $id as string },
