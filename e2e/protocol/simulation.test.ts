@@ -4,7 +4,7 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../server/src/testing/testServer';
 
 import { simulate } from './simulation/simulate';
-import type { Sabotage } from './simulation/wire';
+import type { Network } from './support/testDevice';
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Number(process.env.SEEDS ?? 200);
@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-async function simulateSeeds(first: number, last: number, sabotage?: Sabotage) {
+async function simulateSeeds(first: number, last: number, sabotage?: Network) {
   const outcomes = new Set<string>();
   for (let seed = first; seed <= last; seed++) {
     const answers = await simulate(server, seed, sabotage).catch(error => {
@@ -44,7 +44,7 @@ test.each(batches)(
 );
 
 describe('the simulation catches a protocol that', { timeout: TIME_LIMIT_MS }, () => {
-  const caught = (sabotage: Sabotage) => expect(simulateSeeds(1, 30, sabotage)).rejects;
+  const caught = (sabotage: Network) => expect(simulateSeeds(1, 30, sabotage)).rejects;
 
   test('forgets idempotency keys', async () => {
     await caught((request, deliver) => {

@@ -6,18 +6,18 @@ import { expect } from 'vitest';
 import { seededRandom } from '../../../bench/generator/random';
 import type { TestServer } from '../../../server/src/testing/testServer';
 import { expectEqualToServer, serverRows } from '../support/equality';
-import { TestDevice } from '../support/testDevice';
+import { TestDevice, type Network } from '../support/testDevice';
 
 import { SimulatedMember } from './member';
 import { openOffice } from './office';
 import { Patients } from './patients';
 import { Referee } from './referee';
-import { Wire, type Sabotage } from './wire';
+import { Wire } from './wire';
 
 const STEPS = 300;
 
 /** One clinic's eventful day on five devices. Returns the server's answer to each command. */
-export async function simulate(server: TestServer, seed: number, sabotage?: Sabotage) {
+export async function simulate(server: TestServer, seed: number, sabotage?: Network) {
   const random = seededRandom(seed);
   const clinic = await server.addClinic();
   const staff = [];

@@ -1,12 +1,10 @@
-import type { SyncReply, SyncRequest } from '@/services/sync/transport';
+import type { SyncReply } from '@/services/sync/transport';
 
 import type { Random } from '../../../bench/generator/random';
-import type { Deliver, Network, TestDevice } from '../support/testDevice';
+import { ONLINE, type Network, type TestDevice } from '../support/testDevice';
+import { inPagesOf } from '../support/world';
 
 import type { Referee } from './referee';
-
-/** A deliberate fault in the protocol, to show that the simulation notices. */
-export type Sabotage = (request: SyncRequest, deliver: Deliver) => Promise<SyncReply>;
 
 const NO_ANSWER = { kind: 'timeout' } as const;
 
@@ -21,7 +19,8 @@ export class Wire {
   constructor(
     private readonly random: Random,
     private readonly referee: Referee,
-    private readonly sabotage: Sabotage = (request, deliver) => deliver(request)
+    /** A deliberate fault in the protocol, to show that the simulation notices. */
+    private readonly sabotage: Network = ONLINE
   ) {}
 
   get isBusy(): boolean {
@@ -32,9 +31,11 @@ export class Wire {
     return (request, deliver) =>
       new Promise(answer => {
         if (this.cutOff.has(device)) return answer({ kind: 'unreachable' });
-        const paged =
-          this.isFaulty && request.method === 'GET' ? this.inSmallPages(request) : request;
-        const arrive = () => this.referee.watchDelivery(paged, () => this.sabotage(paged, deliver));
+        const paged = inPagesOf(this.isFaulty ? this.random.pick([1, 3, 100, 100]) : 1000);
+        const arrive = () =>
+          this.referee.watchDelivery(request, () =>
+            this.sabotage(request, each => paged(each, deliver))
+          );
         this.inFlight.push(() => this.carry(arrive, answer));
       });
   }
@@ -66,14 +67,6 @@ export class Wire {
     const reply = await arrive();
     if (fate === 'replyLate') this.inFlight.push(() => answer(reply));
     else answer(fate === 'replyLost' ? NO_ANSWER : reply);
-  }
-
-  private inSmallPages(request: SyncRequest): SyncRequest {
-    const limit = this.random.pick([1, 3, 100, 100]);
-    return {
-      ...request,
-      path: `${request.path}${request.path.includes('?') ? '&' : '?'}limit=${limit}`,
-    };
   }
 
   private takeFrom<T>(items: T[]): T | undefined {

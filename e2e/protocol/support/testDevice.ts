@@ -20,7 +20,7 @@ export interface Login {
   token: string;
 }
 
-export type Deliver = (request: SyncRequest) => Promise<SyncReply>;
+type Deliver = (request: SyncRequest) => Promise<SyncReply>;
 /** What lies between a device and the server. It may lose, hold or repeat whatever it is given. */
 export type Network = (request: SyncRequest, deliver: Deliver) => Promise<SyncReply>;
 
