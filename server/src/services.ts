@@ -1,6 +1,5 @@
-import type { BaseLogger } from 'pino';
-
 import type { Instant } from '@clinic-crm/core/model';
+import type { BaseLogger } from 'pino';
 
 import type { StoreOf } from './db/clinicStore';
 import type { Db } from './db/schema';

@@ -1,9 +1,8 @@
 import type { AddressInfo } from 'node:net';
 
+import { toInstant } from '@clinic-crm/core/time';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
-
-import { toInstant } from '@clinic-crm/core/time';
 
 import { clinicStores } from './db/clinicStore';
 import { openDatabase } from './db/database';

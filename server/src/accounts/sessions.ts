@@ -3,6 +3,7 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Instant, Membership } from '@clinic-crm/core/model';
 import { DAY_MS, HOUR_MS, MINUTE_MS, shiftInstant } from '@clinic-crm/core/time';
 
+import { precompiled } from '../db/precompiled';
 import type { AccountsDb, Db, Row } from '../db/schema';
 
 const SESSION_IDLE_MS = 30 * DAY_MS;
@@ -47,13 +48,8 @@ export async function openSession(
   return token;
 }
 
-/** Runs on every request: one query, and a write at most once an hour. */
-export async function findSession(
-  db: Db,
-  token: string,
-  now: Instant
-): Promise<Session | undefined> {
-  const row = await db
+const sessionsWithHash = precompiled((db, tokenHash: string) =>
+  db
     .selectFrom('sessions as s')
     .leftJoin('members as m', join =>
       join.onRef('m.accountId', '=', 's.accountId').on('m.active', '=', 1)
@@ -61,8 +57,16 @@ export async function findSession(
     .leftJoin('clinics as c', 'c.clinicId', 'm.clinicId')
     .select(['s.id', 's.accountId', 's.lastUsedAt', 's.lastSyncAt', 's.unsent'])
     .select(['m.clinicId', 'm.id as memberId', 'm.role', 'c.subscriptionStatus'])
-    .where('s.tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+    .where('s.tokenHash', '=', tokenHash)
+);
+
+/** Runs on every request: one query, and a write at most once an hour. */
+export async function findSession(
+  db: Db,
+  token: string,
+  now: Instant
+): Promise<Session | undefined> {
+  const [row] = await sessionsWithHash(db, hashToken(token));
   if (!row || row.lastUsedAt < idleSince(now)) return undefined;
 
   const { lastUsedAt, clinicId, memberId, role, subscriptionStatus, ...session } = row;

@@ -1,16 +1,21 @@
+import { Refusal } from '@clinic-crm/core/problems';
 import type { SelectQueryBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import { Refusal } from '@clinic-crm/core/problems';
-
 import { loadDirectory, type ClinicDirectory } from '../clinics/directory';
 
+import { precompiled } from './precompiled';
 import type { AccountsDb, ClinicTable, Db, Row, Tables } from './schema';
 
 export type Head = Row<'clinicHeads'>;
 
 /** Keyed by a random anchor, so an entry is never stale, whichever process or database wrote. */
 const directories = new LRUCache<string, ClinicDirectory>({ max: 1000 });
+
+export const selectHead = (db: Db, clinicId: string) =>
+  db.selectFrom('clinicHeads').selectAll().where('clinicId', '=', clinicId);
+
+export const readHead = precompiled(selectHead);
 
 /** Reads one clinic's rows, and has no way to another's. */
 export class ClinicReader {
@@ -20,7 +25,7 @@ export class ClinicReader {
   ) {}
 
   get accounts(): AccountsDb {
-    return this.db as unknown as AccountsDb;
+    return this.db;
   }
 
   select<T extends ClinicTable>(table: T): SelectQueryBuilder<Tables, T, object> {
@@ -29,8 +34,16 @@ export class ClinicReader {
     return query as unknown as SelectQueryBuilder<Tables, T, object>;
   }
 
+  /** Runs a `precompiled` query whose first value is the clinic. */
+  run<Values extends string[], Result>(
+    query: (db: Db, clinicId: string, ...values: Values) => Result,
+    ...values: Values
+  ): Result {
+    return query(this.db, this.clinicId, ...values);
+  }
+
   async head(): Promise<Head> {
-    const head = await this.select('clinicHeads').selectAll().executeTakeFirst();
+    const [head] = await this.run(readHead);
     if (!head) throw new Refusal(404, 'not_found');
     return head;
   }

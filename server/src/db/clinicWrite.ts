@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import type { Instant } from '@clinic-crm/core/model';
+import type { ChangeEvent, ChangeHint, Removal } from '@clinic-crm/core/sync';
 import type {
   DeleteQueryBuilder,
   DeleteResult,
@@ -7,9 +9,6 @@ import type {
   UpdateQueryBuilder,
   UpdateResult,
 } from 'kysely';
-
-import type { Instant } from '@clinic-crm/core/model';
-import type { ChangeEvent, ChangeHint, Removal } from '@clinic-crm/core/sync';
 
 import { loadDirectory, type ClinicDirectory } from '../clinics/directory';
 
@@ -106,7 +105,7 @@ export class ClinicWrite extends ClinicReader {
   delete<T extends ClinicTable>(table: T): DeleteQueryBuilder<Tables, T, DeleteResult> {
     this.changedTables.add(table);
     const query = this.db.deleteFrom(table as 'writes').where('clinicId', '=', this.clinicId);
-    return query as unknown as DeleteQueryBuilder<Tables, T, DeleteResult>;
+    return query;
   }
 
   /** Tells the feeds that rows are gone. */

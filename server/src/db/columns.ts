@@ -10,6 +10,8 @@ export interface TableDefinition<Columns = Record<string, Column>, Name = string
   key: Name[];
   indexes?: Name[][];
   unique?: Name[][];
+  /** Columns that an upsert never replaces, which spares their indexes a rewrite. */
+  fixed?: Name[];
 }
 
 export const text = <T extends string = string>(): Column<T> => ({ type: 'text', nullable: false });

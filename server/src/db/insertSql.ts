@@ -11,9 +11,9 @@ export function insertSql(batch: RowBatch, source: string): string {
   const insert = `insert into "${batch.table}" (${quoted(columns)}) ${source}`;
   if (!batch.replace) return insert;
 
-  const { key } = TABLES[batch.table];
+  const { key, fixed = [] } = TABLES[batch.table];
   const changes = columns
-    .filter(column => !key.includes(column))
+    .filter(column => !key.includes(column) && !fixed.includes(column))
     .map(column => `"${column}" = excluded."${column}"`);
   const action = changes.length > 0 ? `update set ${changes.join(', ')}` : 'nothing';
   return `${insert} on conflict (${quoted(key)}) do ${action}`;

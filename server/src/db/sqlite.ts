@@ -20,6 +20,8 @@ import type { Tables } from './schema';
 type SqliteAddress = Exclude<DatabaseAddress, { kind: 'postgres' }>;
 
 const LOCK_WAIT_MS = 5000;
+const JOURNAL_PAGES = 8000;
+const PAGE_BYTES = 4096;
 
 /** Takes the write lock at the start, since a lock upgraded midway cannot wait for another process. */
 class LockingDriver extends SqliteDriver {
@@ -56,8 +58,12 @@ function openHandle(address: SqliteAddress, readonly: boolean): Sqlite.Database 
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
   handle.pragma('secure_delete = ON');
+  // Savepoints would otherwise spill copies of patients' rows into a temporary file.
+  handle.pragma('temp_store = MEMORY');
+  // Between rarer checkpoints, a busy page is copied back once for many writes.
+  handle.pragma(`wal_autocheckpoint = ${JOURNAL_PAGES}`);
   // The journal shrinks back after a large import.
-  handle.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
+  handle.pragma(`journal_size_limit = ${2 * JOURNAL_PAGES * PAGE_BYTES}`);
   return handle;
 }
 

@@ -1,6 +1,7 @@
 import { Refusal, type Problem, type RefusalStatus } from '@clinic-crm/core/problems';
 
 import type { ClinicReader } from './clinicReader';
+import { precompiled } from './precompiled';
 
 /** Who asked for a write, and for what. */
 export interface Author {
@@ -31,18 +32,20 @@ export function refusalOutcome(refusal: Refusal): LoggedOutcome {
   return { refusal: { ...withoutText(refusal), status: refusal.status, fields } };
 }
 
+const writesWithKey = precompiled((db, clinicId: string, memberId: string, key: string) =>
+  db
+    .selectFrom('writes')
+    .select(['action', 'outcome'])
+    .where(eb => eb.and({ clinicId, memberId, key }))
+);
+
 /** The receipt of the write that already used this key, if one did. Its refusal is thrown again. */
 export async function earlierOutcome(
   reader: ClinicReader,
   { memberId, action }: Author,
   key: string
 ): Promise<{ receipt?: unknown } | undefined> {
-  const earlier = await reader
-    .select('writes')
-    .select(['action', 'outcome'])
-    .where('memberId', '=', memberId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [earlier] = await reader.run(writesWithKey, memberId, key);
   if (!earlier?.outcome) return undefined;
   if (earlier.action !== action) throw new Refusal(409, 'key_reused');
 

@@ -1,13 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { CompiledQuery } from 'kysely';
-
 import type { Instant } from '@clinic-crm/core/model';
 import { Refusal } from '@clinic-crm/core/problems';
+import { CompiledQuery } from 'kysely';
 
-import type { Head } from './clinicReader';
+import { readHead, selectHead, type Head } from './clinicReader';
 import { ClinicWrite, type Announcement } from './clinicWrite';
 import type { Connection } from './connection';
+import { precompiled } from './precompiled';
 import type { Db, Row } from './schema';
 import { earlierOutcome, refusalOutcome, type Author, type LoggedOutcome } from './writeLog';
 
@@ -41,6 +41,10 @@ interface Attempt {
 const MAX_GROUP = 32;
 const SAVEPOINT = CompiledQuery.raw('savepoint job');
 const UNDO_JOB = CompiledQuery.raw('rollback to savepoint job');
+
+const readHeadForUpdate = precompiled((db, clinicId: string) =>
+  selectHead(db, clinicId).forUpdate()
+);
 
 const keyOf = (job: WriteJob) => (job.replay ? job.author?.key : undefined);
 
@@ -111,13 +115,9 @@ export class WriteQueue {
 
   /** Makes other processes wait. SQLite's transaction has already locked the whole file. */
   private async lockHead(transaction: Db, clinicId: string): Promise<Head> {
-    const query = transaction
-      .selectFrom('clinicHeads')
-      .selectAll()
-      .where('clinicId', '=', clinicId);
-    const locking = this.connection.engine === 'postgres' ? query.forUpdate() : query;
-    const founding = { clinicId, seq: 0, anchor: '', directoryAnchor: '' };
-    return (await locking.executeTakeFirst()) ?? founding;
+    const lock = this.connection.engine === 'postgres' ? readHeadForUpdate : readHead;
+    const [head] = await lock(transaction, clinicId);
+    return head ?? { clinicId, seq: 0, anchor: '', directoryAnchor: '' };
   }
 }
 

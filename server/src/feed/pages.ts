@@ -1,6 +1,5 @@
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-
 import { Refusal } from '@clinic-crm/core/problems';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import type { Head } from '../db/clinicReader';
 import type { ClinicReader } from '../db/clinicStore';
@@ -40,7 +39,7 @@ export function feedList<T extends FeedTable, Row extends Position>(
         .where(isUpTo(upTo))
         .orderBy(sql`seq, id`)
         .limit(limit)
-        .execute() as Promise<Row[]>,
+        .execute(),
     async countAfter(reader, after) {
       const { count } = await query(reader)
         .clearSelect()

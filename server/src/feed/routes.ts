@@ -1,5 +1,3 @@
-import { object } from 'yup';
-
 import { countField, stringField } from '@clinic-crm/core/schemas';
 import {
   UNSENT_HEADER,
@@ -7,6 +5,7 @@ import {
   type LeadsPage,
   type Removal,
 } from '@clinic-crm/core/sync';
+import { object } from 'yup';
 
 import { noteSync } from '../accounts/sessions';
 import { defineRoute, type RouteGroup } from '../http/route';

@@ -1,10 +1,9 @@
 import { timingSafeEqual } from 'node:crypto';
 
-import type { FastifyRequest } from 'fastify';
-
 import type { Instant, Membership } from '@clinic-crm/core/model';
 import { Refusal } from '@clinic-crm/core/problems';
 import { DEVICE_HEADER, KEY_HEADER } from '@clinic-crm/core/sync';
+import type { FastifyRequest } from 'fastify';
 
 import { findSession, hashToken, type Session } from '../accounts/sessions';
 import type { Db } from '../db/schema';

@@ -1,8 +1,7 @@
+import { Refusal } from '@clinic-crm/core/problems';
 import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
-
-import { Refusal } from '@clinic-crm/core/problems';
 
 import type { BodyKind } from './route';
 

@@ -1,9 +1,8 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
-
 import { languageOf } from '@clinic-crm/core/labels';
 import type { Language } from '@clinic-crm/core/model';
 import { describeProblem, Refusal, type Problem } from '@clinic-crm/core/problems';
 import type { ErrorAnswer } from '@clinic-crm/core/sync';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { codeOf, storageRefusal } from '../db/faults';
 

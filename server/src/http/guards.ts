@@ -1,10 +1,9 @@
+import { Refusal } from '@clinic-crm/core/problems';
+import { MINUTE_MS } from '@clinic-crm/core/time';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-
-import { Refusal } from '@clinic-crm/core/problems';
-import { MINUTE_MS } from '@clinic-crm/core/time';
 
 import type { Settings } from '../settings';
 

@@ -1,8 +1,7 @@
-import compress from '@fastify/compress';
-import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-
 import { Refusal } from '@clinic-crm/core/problems';
 import { MINUTE_MS } from '@clinic-crm/core/time';
+import compress from '@fastify/compress';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import type { Services, Unscoped } from '../services';
 import type { Settings } from '../settings';

@@ -1,6 +1,5 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-
 import { parseInput } from '@clinic-crm/core/schemas';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Services, Unscoped } from '../services';
 

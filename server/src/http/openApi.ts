@@ -1,8 +1,7 @@
+import { DEVICE_HEADER, KEY_HEADER } from '@clinic-crm/core/sync';
 import swagger from '@fastify/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-
-import { DEVICE_HEADER, KEY_HEADER } from '@clinic-crm/core/sync';
 
 import manifest from '../../package.json' with { type: 'json' };
 

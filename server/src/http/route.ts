@@ -1,8 +1,7 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import { object, type AnyObjectSchema, type InferType } from 'yup';
-
 import type { Language, Role } from '@clinic-crm/core/model';
 import { idField } from '@clinic-crm/core/schemas';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { object, type AnyObjectSchema, type InferType } from 'yup';
 
 import type { Session } from '../accounts/sessions';
 import type { ClinicStore } from '../db/clinicStore';

@@ -27,9 +27,11 @@ export const listOf = (items: Shape): Shape => ({ type: 'array', items });
 
 export const mapOf = (values: Shape): Shape => ({ type: 'object', additionalProperties: values });
 
+type ShapesOf<T> = { [Field in keyof T]-?: Shape };
+
 /** Given a type, it demands a shape for each of that type's fields. */
 export const objectShape = <T = Record<string, unknown>>(
-  properties: NoInfer<Record<keyof T & string, Shape>>
+  properties: NoInfer<ShapesOf<T>>
 ): Shape => ({ type: 'object', properties, additionalProperties: false });
 
 const OPTIONAL_TEXT = orNull(TEXT);

@@ -26,11 +26,12 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
     serve: false,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, path) =>
+    setHeaders: (response, path) => {
       response.setHeader(
         'cache-control',
         isHashed(path) ? 'public, max-age=31536000, immutable' : 'no-cache'
-      ),
+      );
+    },
   });
   app.get<{ Params: { '*': string } }>(`${PREFIX}*`, (request, reply) =>
     reply.sendFile(isAppScreen(request.params['*']) ? PAGE : request.params['*'])

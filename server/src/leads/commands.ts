@@ -10,6 +10,7 @@ import { Refusal } from '@clinic-crm/core/problems';
 import { earlierOf } from '@clinic-crm/core/time';
 
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
+import { precompiled } from '../db/precompiled';
 import type { MemberGrant } from '../http/route';
 
 import { retireLead } from './deletion';
@@ -18,7 +19,7 @@ import {
   findDuplicates,
   interactionsWithIds,
   loadLeadRows,
-  remindersOf,
+  remindersOfLead,
   removedLeadIds,
   saveOutcomes,
   toLead,
@@ -44,6 +45,13 @@ interface Receipt {
   interactionIds: string[];
   reminderIds: string[];
 }
+
+const storedLead = precompiled((db, clinicId: string, id: string) =>
+  db
+    .selectFrom('leads')
+    .select(['doc', 'editRun'])
+    .where(eb => eb.and({ clinicId, id }))
+);
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
@@ -112,17 +120,13 @@ async function executeCommand(
   grant: MemberGrant,
   { command, at, basis }: CommandRequest
 ): Promise<Outcome> {
-  const stored = await tx
-    .select('leads')
-    .select(['doc', 'editRun'])
-    .where('id', '=', command.leadId)
-    .executeTakeFirst();
+  const [stored] = await tx.run(storedLead, command.leadId);
   const before = stored && toLead(stored);
   const oldestFair = oldestFairVersion(before?.version ?? 0, stored?.editRun ?? null, grant.caller);
   if (basis && before && !before.deleted) await checkBasis(tx, before, basis, oldestFair);
   await checkNewIds(tx, command);
 
-  const rows = before && { lead: before, reminders: await remindersOf(tx, [before.id]) };
+  const rows = before && { lead: before, reminders: await remindersOfLead(tx, before.id) };
   const outcome = applyCommand(rows, command, await ruleContext(tx, grant, at));
   const { lead } = outcome;
   if ((command.type === 'createLead' || command.type === 'editLead') && !command.allowDuplicate) {

@@ -1,5 +1,5 @@
-import { DAY_MS, shiftInstant } from '@clinic-crm/core/time';
 import type { Instant } from '@clinic-crm/core/model';
+import { DAY_MS, shiftInstant } from '@clinic-crm/core/time';
 
 import { inChunks } from '../db/chunks';
 import type { ClinicWrite } from '../db/clinicStore';

@@ -6,6 +6,7 @@ import { inChunks } from '../db/chunks';
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
 import type { NewRow } from '../db/clinicWrite';
 import { toFlag } from '../db/columns';
+import { precompiled } from '../db/precompiled';
 import type { Row } from '../db/schema';
 
 export const toLead = ({ doc }: Pick<Row<'leads'>, 'doc'>): Lead => JSON.parse(doc) as Lead;
@@ -76,12 +77,22 @@ export async function remindersOf(
   return rows.map(toReminder);
 }
 
+const reminderRows = precompiled((db, clinicId: string, leadId: string) =>
+  db
+    .selectFrom('reminders')
+    .selectAll()
+    .where(eb => eb.and({ clinicId, leadId }))
+);
+
+export const remindersOfLead = async (reader: ClinicReader, leadId: string): Promise<Reminder[]> =>
+  (await reader.run(reminderRows, leadId)).map(toReminder);
+
 export async function loadLeadRows(
   reader: ClinicReader,
   id: string
 ): Promise<LeadRows | undefined> {
   const lead = await findLead(reader, id);
-  return lead && { lead, reminders: await remindersOf(reader, [id]) };
+  return lead && { lead, reminders: await remindersOfLead(reader, id) };
 }
 
 /** Which of these ids were a lead's that is now deleted, merged or erased. None may be used again. */

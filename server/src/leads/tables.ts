@@ -20,6 +20,7 @@ export const leadTables = {
       doc: text(),
     },
     key: ['clinicId', 'id'],
+    fixed: ['createdAt'],
     indexes: [
       ['clinicId', 'seq', 'id'],
       ['clinicId', 'phoneTail'],

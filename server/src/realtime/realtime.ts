@@ -1,10 +1,9 @@
 import type { Server as HttpServer } from 'node:http';
 
-import type { BaseLogger } from 'pino';
-import { Server } from 'socket.io';
-
 import type { Instant } from '@clinic-crm/core/model';
 import { Refusal } from '@clinic-crm/core/problems';
+import type { BaseLogger } from 'pino';
+import { Server } from 'socket.io';
 
 import type { Announcement } from '../db/clinicWrite';
 import type { Connection } from '../db/connection';

@@ -1,6 +1,5 @@
-import type { Server, Socket } from 'socket.io';
-
 import type { ClientEvents, ServerEvents } from '@clinic-crm/core/sync';
+import type { Server, Socket } from 'socket.io';
 
 interface SocketData {
   sessionId: string;

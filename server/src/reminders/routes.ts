@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { object } from 'yup';
-
 import type { Reminder } from '@clinic-crm/core/model';
 import { Refusal } from '@clinic-crm/core/problems';
 import { addReminderBody, idField, reminderChangesSchema } from '@clinic-crm/core/schemas';
+import { object } from 'yup';
 
 import type { ClinicReader } from '../db/clinicStore';
 import { defineRoute, idParams, type RouteGroup } from '../http/route';

@@ -10,7 +10,6 @@ import { readSettings } from '../settings';
 import { startServer, type RunningServer } from '../startServer';
 
 import { apiClient } from './apiClient';
-import { POSTGRES_VARIABLE } from './engines';
 import { createDatabase } from './postgres';
 import { addTestClinic, type TestClinicOptions } from './testClinic';
 
@@ -37,8 +36,8 @@ class TestClock {
 
 async function databaseUrlFor(engine: Engine | 'memory'): Promise<string> {
   if (engine !== 'postgres') return engine === 'memory' ? engine : '';
-  const url = process.env[POSTGRES_VARIABLE];
-  if (!url) throw new Error(`${POSTGRES_VARIABLE} is unset, and no DATABASE_URL was given.`);
+  const url = process.env.TEST_POSTGRES_URL;
+  if (!url) throw new Error('TEST_POSTGRES_URL is unset, and no DATABASE_URL was given.');
   return createDatabase(url);
 }
 

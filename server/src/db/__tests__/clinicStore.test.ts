@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
-
 import { Refusal } from '@clinic-crm/core/problems';
+import { expect, test } from 'vitest';
 
 import { onEachEngine } from '../../testing/onEachEngine';
 import { readWithTicket } from '../workerReads';

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { importLead } from '@clinic-crm/core/leads';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-
-import { importLead } from '@clinic-crm/core/leads';
 
 import { saveOutcomes } from '../../leads/leadStore';
 import { addLead, pullHistory, pullLeads } from '../../testing/leadCalls';

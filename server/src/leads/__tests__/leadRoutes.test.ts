@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, test } from 'vitest';
-
 import { DAY_MS } from '@clinic-crm/core/time';
+import { describe, expect, test } from 'vitest';
 
 import { addLead, pullHistory, pullLeads } from '../../testing/leadCalls';
 import { onEachEngine } from '../../testing/onEachEngine';

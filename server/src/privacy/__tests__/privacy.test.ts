@@ -1,9 +1,8 @@
 import { copyFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, test } from 'vitest';
-
 import { DAY_MS } from '@clinic-crm/core/time';
+import { expect, test } from 'vitest';
 
 import { TABLES } from '../../db/schema';
 import { addLead, pullHistory, pullLeads } from '../../testing/leadCalls';

@@ -1,6 +1,5 @@
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-
 import { DAY_MS } from '@clinic-crm/core/time';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { addLead, pullLeads } from '../../testing/leadCalls';
 import { onEachEngine } from '../../testing/onEachEngine';

@@ -1,6 +1,5 @@
-import { expect, test } from 'vitest';
-
 import { HOUR_MS, shiftInstant } from '@clinic-crm/core/time';
+import { expect, test } from 'vitest';
 
 import { addLead, pullLeads } from '../../testing/leadCalls';
 import { onEachEngine } from '../../testing/onEachEngine';
