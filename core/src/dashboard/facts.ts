@@ -48,7 +48,8 @@ export interface LeadFacts extends Pick<
   /** Each time it entered or left Lost, oldest first. */
   lossTurns: number[];
   previousStage: Stage | null;
-  isWaiting: boolean;
+  /** The message that nobody has acted on yet. */
+  waitingSince: number | null;
   /** The last contact or move of a lead that can stall. */
   quietSince: number | null;
   /** The appointment of a lead that is still Scheduled. */
@@ -76,7 +77,7 @@ export function factsOf(lead: FactSource): LeadFacts {
     stays,
     lossTurns,
     previousStage: lead.trail.at(-2)?.stage ?? null,
-    isWaiting: isWaitingForReply(lead),
+    waitingSince: isWaitingForReply(lead) ? msOf(lead.lastInboundAt) : null,
     quietSince: msOf(quietSince(lead)),
     appointmentAt: lead.stage === 'scheduled' ? msOf(lead.scheduledAt) : null,
   };

@@ -15,13 +15,34 @@ export function describeSegment(segment: string, names: RowNames, language: Lang
   return measure === 'created' ? sliced : `${measured} · ${sliced}`;
 }
 
+/** What sets a segment apart from its related ones, such as "Converted". */
+export function distinguishSegment(segment: string, names: RowNames, language: Language): string {
+  const { measure, slice } = readSegment(segment);
+  if (slice?.by === 'step') return outcomeTitle(slice.outcome, language);
+  if (slice?.by === 'lostFrom') return names.lostFrom(slice.stage);
+  return measure === 'created'
+    ? DASHBOARD_WORDS[language].term.all
+    : measureTitle(measure, language);
+}
+
+function outcomeTitle(outcome: StepOutcome, language: Language): string {
+  const { figure, term } = DASHBOARD_WORDS[language];
+  return {
+    reached: term.reached,
+    wentOn: term.wentOn,
+    openAt: term.stillOpen,
+    lostAt: figure.lost,
+    timeIn: figure.timeInStage,
+  }[outcome];
+}
+
 function measureTitle(measure: Measure, language: Language): string {
   const { figure, term } = DASHBOARD_WORDS[language];
   return { ...term, ...figure }[measure];
 }
 
 function sliceTitle(slice: Slice, names: RowNames, language: Language): string {
-  const { figure, term, weekdays } = DASHBOARD_WORDS[language];
+  const { figure, weekdays } = DASHBOARD_WORDS[language];
   const { source, stage } = TERMS[language];
   switch (slice.by) {
     case 'source':
@@ -36,16 +57,8 @@ function sliceTitle(slice: Slice, names: RowNames, language: Language): string {
       return `${figure.lost} · ${names.reason(slice.reason)}`;
     case 'lostFrom':
       return `${figure.lost} · ${names.reason(slice.reason)} · ${names.lostFrom(slice.stage)}`;
-    case 'step': {
-      const outcomes: Record<StepOutcome, string> = {
-        reached: term.reached,
-        wentOn: term.wentOn,
-        openAt: term.stillOpen,
-        lostAt: figure.lost,
-        timeIn: figure.timeInStage,
-      };
-      return `${stage[slice.step]} · ${outcomes[slice.outcome]}`;
-    }
+    case 'step':
+      return `${stage[slice.step]} · ${outcomeTitle(slice.outcome, language)}`;
     case 'days':
       return formatPeriod(slice, language);
     case 'arrival':

@@ -152,7 +152,7 @@ function measureTest(measure: Measure, query: SummaryQuery): LeadTest {
     timeToSchedule: inCohort(lead => !isImported(lead) && lead.bookedAt !== null),
     timeToDone: inCohort(lead => !isImported(lead) && isConverted(lead)),
     doneInPeriod: filtered(lead => isWithin(lead.convertedAt, span)),
-    waiting: lead => lead.isWaiting,
+    waiting: lead => lead.waitingSince !== null,
     stalled: filtered(lead => isStalled(lead, now)),
     pastAppointments: filtered(lead => isPastAppointment(lead, now)),
   };

@@ -59,7 +59,7 @@ function sift(leads: Iterable<LeadFacts>, query: SummaryQuery) {
   const before: PeriodLeads = { cohort: [], done: [] };
   const attention = { waiting: 0, stalled: 0, pastAppointments: 0 };
   for (const lead of leads) {
-    if (lead.isWaiting) attention.waiting += 1;
+    if (lead.waitingSince !== null) attention.waiting += 1;
     if (!passesFilters(lead, filters)) continue;
     if (isStalled(lead, now)) attention.stalled += 1;
     if (isPastAppointment(lead, now)) attention.pastAppointments += 1;

@@ -64,6 +64,7 @@ export const englishWords = {
   figure,
   counted,
   term: {
+    all: 'All',
     attention: 'Needs attention',
     noData: 'No data in this period',
     created: 'Created',

@@ -63,6 +63,7 @@ export const portugueseWords: DashboardWords = {
       'Os leads do período por dia da semana e hora de criação, no horário da clínica, sem os importados.',
   },
   term: {
+    all: 'Todos',
     attention: 'Precisa de atenção',
     noData: 'Sem dados neste período',
     created: 'Criados',

@@ -20,6 +20,10 @@ export const fieldMessages = {
     'Use a real day, written as YYYY-MM-DD.',
     'Use um dia real, no formato AAAA-MM-DD.',
   ],
+  period_reversed: [
+    'The last day cannot come before the first.',
+    'O último dia não pode vir antes do primeiro.',
+  ],
   phone_invalid: ['This is not a valid phone number.', 'Este número de telefone não é válido.'],
   phone_no_area_code: [
     'The area code is missing. Type it like (11) 91234-5678.',
