@@ -1,17 +1,12 @@
-import {
-  getPathFromState,
-  getStateFromPath,
-  type LinkingOptions,
-  type NavigatorScreenParams,
-  type ParamListBase,
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { LINK_SCREENS, TABS, type RegisteredScreen } from './registry';
-
-/** Where the server puts the web build. A phone's links may carry it too. */
-const WEB_BASE = '/app';
 
 /** The root stack: the tabs, each with a stack of its own. Link screens join it by name. */
 export type RootParams = Record<
@@ -32,11 +27,9 @@ const tabPaths = Object.fromEntries(
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [createURL('/')],
   config: {
+    // The server puts the web build under /app/.
+    path: Platform.OS === 'web' ? 'app' : undefined,
     initialRouteName: 'Home',
     screens: { Home: { path: '', screens: tabPaths }, ...pathsOf(LINK_SCREENS) },
   },
-  getStateFromPath: (path, config) =>
-    getStateFromPath(path.replace(/^\/?app(?=[/?]|$)/, ''), config),
-  getPathFromState: (state, config) =>
-    (Platform.OS === 'web' ? WEB_BASE : '') + getPathFromState(state, config),
 };

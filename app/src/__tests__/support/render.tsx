@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { getStateFromPath, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
@@ -52,7 +52,7 @@ export async function renderTabs(path, { appearance = 'light', ...rows } = {}) {
       <TabSet onOpenLead={doNothing} />
     </SyncProvider>
   );
-  const initialState = linking.getStateFromPath(path, linking.config);
+  const initialState = getStateFromPath(path, linking.config);
   return { engine, ...mount(tabs, { appearance, initialState }) };
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
@@ -35,6 +35,7 @@ export function SwipeActions({
 }: SwipeActionsProps) {
   const { t } = useWords();
   const styles = useStyles();
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <SwipeRow
       stopLeftSwipe={REACH}
@@ -44,6 +45,8 @@ export function SwipeActions({
       disableHiddenLayoutCalculation
       useNativeDriver={Platform.OS !== 'web'}
       setScrollEnabled={setScrollEnabled}
+      swipeGestureBegan={() => setIsSwiping(true)}
+      onRowClose={() => setIsSwiping(false)}
       swipeGestureEnded={(_, { translateX }) => {
         if (translateX > COMMIT) onComplete();
         if (translateX < -COMMIT) onSnooze();
@@ -52,7 +55,7 @@ export function SwipeActions({
     >
       {/* Cards are translucent, so the cues wait beside the row and the layer under it is empty. */}
       <View />
-      <View style={styles.row}>
+      <View style={[styles.row, isSwiping && styles.untouchable]}>
         {children}
         <View aria-hidden style={[styles.cue, styles.doneCue]}>
           <Icon name="checkmark" tone="onButton" />
@@ -74,6 +77,8 @@ export function SwipeActions({
 const useStyles = themedStyles(palette => ({
   track: { overflow: 'hidden', userSelect: 'none' },
   row: { paddingHorizontal: space.gutter, paddingVertical: space.between / 2 },
+  // Letting go of a mouse would otherwise click whatever it had been dragging.
+  untouchable: { pointerEvents: 'none' },
   cue: {
     position: 'absolute',
     top: space.between / 2,
