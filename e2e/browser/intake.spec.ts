@@ -31,7 +31,7 @@ test('an old base is matched by hand, and lands in the chosen stage and day', as
   await press(page, 'Stage for rows without one: New');
   await page.getByRole('radio', { name: 'Done' }).click();
   await page.getByLabel('Created date for rows without one').fill('2024-03-01');
-  await expect(page.getByText('(11) 91234-0001 · Done · 1 Mar 2024')).toBeVisible();
+  await expect(page.getByText('(21) 99876-0001 · Done · 1 Mar 2024')).toBeVisible();
   await checkScreen(page, 'import-preview');
 
   await press(page, 'Import 2 leads');
