@@ -51,7 +51,10 @@ type Choices = Omit<ImportOptions, 'mapping' | 'preview'> & { mapping?: ColumnMa
 export function useFileImport(file: PickedFile, onFinished: (job: ImportJob) => void) {
   const engine = useSyncEngine();
   // Each set of choices has an id: it names its preview, and is the import's idempotency key.
-  const [asked, setAsked] = useState(() => ({ id: engine.newId(), choices: {} }));
+  const [asked, setAsked] = useState<{ id: string; choices: Choices }>(() => ({
+    id: engine.newId(),
+    choices: {},
+  }));
   const [editedMapping, setEditedMapping] = useState<ColumnMapping>();
   const [sent, setSent] = useState(0);
 
