@@ -2,10 +2,17 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { appearanceSlice } from './slices/appearanceSlice';
 import { boardFiltersSlice } from './slices/boardFiltersSlice';
+import { dashboardSlice } from './slices/dashboardSlice';
 import { sessionChanged, sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
 
-const slices = combineSlices(syncSlice, appearanceSlice, sessionSlice, boardFiltersSlice);
+const slices = combineSlices(
+  syncSlice,
+  appearanceSlice,
+  sessionSlice,
+  boardFiltersSlice,
+  dashboardSlice
+);
 
 export type StoreState = ReturnType<typeof slices>;
 

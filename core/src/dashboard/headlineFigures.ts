@@ -49,7 +49,10 @@ const DURATION: Scale = {
 };
 
 /** The headline in words, each figure against the previous period. The conversion rate is first. */
-export function headlineFigures(summary: Summary, language: Language): HeadlineFigure[] {
+export function headlineFigures(
+  summary: Summary,
+  language: Language
+): [HeadlineFigure, ...HeadlineFigure[]] {
   const words = DASHBOARD_WORDS[language];
   const { firstResponse, timeToSchedule, timeToDone } = summary;
 

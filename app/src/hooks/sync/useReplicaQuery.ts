@@ -14,13 +14,15 @@ interface ReplicaQueryOptions {
   enabled?: boolean;
   /** Keep showing the last key's result while a new key loads. */
   keepPrevious?: boolean;
+  /** Too large to be worth comparing, item by item, with the last result. */
+  isLarge?: boolean;
 }
 
 /** Reads the device's copy, and again after each change while its screen is in view. */
 export function useReplicaQuery<T>(
   key: readonly unknown[],
   read: (db: SqlReader, outbox: OutboxReader) => Promise<T>,
-  { leadId, enabled, keepPrevious }: ReplicaQueryOptions = {}
+  { leadId, enabled, keepPrevious, isLarge }: ReplicaQueryOptions = {}
 ) {
   const engine = useSyncEngine();
   return useQuery({
@@ -34,6 +36,7 @@ export function useReplicaQuery<T>(
     enabled,
     subscribed: useIsInView(),
     staleTime: Infinity,
+    structuralSharing: !isLarge,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -1,5 +1,5 @@
-import type { Day } from '@clinic-crm/core/model';
-import { MINUTE_MS, zoneOf } from '@clinic-crm/core/time';
+import type { Day, Instant } from '@clinic-crm/core/model';
+import { MINUTE_MS, toInstant, zoneOf } from '@clinic-crm/core/time';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
@@ -19,4 +19,12 @@ export function useToday(): Day {
   const engine = useSyncEngine();
   const zone = zoneOf(useDirectory().clinic.timeZone);
   return useSyncExternalStore(watchClock, () => zone.dayOf(engine.now()));
+}
+
+/** The time, to the minute, for figures that age on a screen that is left open. */
+export function useThisMinute(): Instant {
+  const engine = useSyncEngine();
+  return useSyncExternalStore(watchClock, () =>
+    toInstant(Math.floor(Date.parse(engine.now()) / MINUTE_MS) * MINUTE_MS)
+  );
 }

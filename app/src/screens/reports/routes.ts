@@ -1,8 +1,10 @@
+import type { FigureParams } from '@clinic-crm/core/dashboard';
+
 import type { AreaRoutes } from '@/constants/routes';
 
 declare global {
   interface ScreenParams {
-    Export: undefined;
+    Export: (FigureParams & { report: 'summary' | 'leads'; segment?: string }) | undefined;
   }
 }
 

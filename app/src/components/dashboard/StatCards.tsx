@@ -1,0 +1,87 @@
+import type { HeadlineFigure } from '@clinic-crm/core/dashboard';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText, Icon, Panel, type IconName } from '@/components/common';
+import { useFigureWords } from '@/hooks/dashboard/useFigureWords';
+import { space } from '@/theme';
+
+import { ChangeMark, useSpokenFigure } from './ChangeMark';
+import type { SectionProps } from './sectionProps';
+
+type StatKey = Exclude<HeadlineFigure['key'], 'conversionRate'>;
+
+const ICONS: Record<StatKey, IconName> = {
+  created: 'person-add-outline',
+  doneInPeriod: 'checkmark-done-outline',
+  lost: 'close-circle-outline',
+  firstResponse: 'flash-outline',
+  timeToSchedule: 'calendar-outline',
+  timeToDone: 'hourglass-outline',
+};
+
+/** Past this size of text, two cards no longer fit side by side. */
+const LARGE_TEXT = 1.3;
+
+interface StatCardsProps extends Pick<SectionProps, 'onOpen'> {
+  figures: HeadlineFigure[];
+  keys: StatKey[];
+}
+
+export function StatCards({ figures, keys, onOpen }: StatCardsProps) {
+  return (
+    <View style={styles.grid}>
+      {keys.map(key => {
+        const figure = figures.find(each => each.key === key);
+        return figure && <StatCard key={key} figure={figure} icon={ICONS[key]} onOpen={onOpen} />;
+      })}
+    </View>
+  );
+}
+
+interface StatCardProps extends Pick<SectionProps, 'onOpen'> {
+  figure: HeadlineFigure;
+  icon: IconName;
+}
+
+function StatCard({ figure, icon, onOpen }: StatCardProps) {
+  const { words } = useFigureWords();
+  const isLarge = useWindowDimensions().fontScale > LARGE_TEXT;
+  return (
+    <Panel
+      label={useSpokenFigure(figure)}
+      onPress={() => onOpen(figure.segment)}
+      style={[styles.card, isLarge && styles.fullWidth]}
+    >
+      <View style={styles.heading}>
+        <Icon name={icon} size={16} tone="muted" />
+        <AppText tone="muted" style={styles.name}>
+          {words.figure[figure.key]}
+        </AppText>
+      </View>
+      <AppText variant="figure">{figure.value}</AppText>
+      <View style={styles.detail}>
+        {figure.change && <ChangeMark change={figure.change} />}
+        {figure.detail !== null && (
+          <AppText variant="caption" tone="muted">
+            {figure.detail}
+          </AppText>
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.between },
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: 2,
+    paddingVertical: space.between,
+    paddingRight: space.sm,
+  },
+  fullWidth: { flexBasis: '100%' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  detail: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, minHeight: 16 },
+});
