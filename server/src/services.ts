@@ -21,8 +21,8 @@ export interface Services {
   publicUrl: () => string;
   /** Runs when the server stops, after its last request. */
   onClose: (release: () => unknown) => void;
-  /** Clears deleted rows out of the database's journal; false when it has to be tried again. */
-  scrub: () => Promise<boolean>;
+  /** Clears erased rows out of the database's files. A failure is logged, and a job tries again. */
+  scrub: () => Promise<void>;
 }
 
 /** The way to every clinic, for code that acts before a caller's clinic is known, or for none. */

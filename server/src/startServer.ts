@@ -69,7 +69,10 @@ export async function startServer(
     now,
     publicUrl: () => settings.publicUrl ?? `http://localhost:${port()}`,
     onClose: release => releases.push(release),
-    scrub: () => connection.scrub(),
+    scrub: () =>
+      connection
+        .scrub()
+        .catch((err: unknown) => log.error({ err }, 'erased rows are still in the files')),
   };
 
   async function stop(): Promise<void> {
@@ -80,7 +83,7 @@ export async function startServer(
 
   try {
     await reconcileErasures(unscoped, settings.dataDir);
-    await connection.scrub();
+    await services.scrub();
     const routes = allRoutes(services);
     await serveRoutes(app, routes, services, unscoped);
     const url = await app.listen({ host: settings.host, port: settings.port });

@@ -28,8 +28,8 @@ export interface Connection {
   saveRows(db: Db, batches: RowBatch[]): Promise<void>;
   /** Where another thread can read the same data. */
   address(): Promise<DatabaseAddress>;
-  /** Clears deleted rows out of the engine's journal. False if a reader still needs them. */
-  scrub(): Promise<boolean>;
+  /** Clears erased rows out of the engine's files, as far as the engine allows. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }
 

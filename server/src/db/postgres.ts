@@ -33,6 +33,8 @@ function openPool(url: string): pg.Pool {
     types,
     max: 12,
     keepAlive: true,
+    // A server that vanishes in mid-write must not keep its clinic locked.
+    idle_in_transaction_session_timeout: 60_000,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
   });
@@ -74,7 +76,7 @@ export function connectPostgres(url: string): Connection {
     },
     address: () => Promise.resolve({ kind: 'postgres', url }),
     // PostgreSQL reuses that space by its own vacuum.
-    scrub: () => Promise.resolve(true),
+    scrub: () => Promise.resolve(),
     close: () => pool.end(),
   };
 }

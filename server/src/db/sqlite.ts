@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
 import {
@@ -53,7 +53,7 @@ function openHandle(address: SqliteAddress, readonly: boolean): Sqlite.Database 
   if (readonly) return new Sqlite(address.path, { readonly, timeout: LOCK_WAIT_MS });
 
   // SQLite gives its journal the permissions of this file.
-  closeSync(openSync(address.path, 'a', 0o600));
+  if (!existsSync(address.path)) writeFileSync(address.path, '', { flag: 'a', mode: 0o600 });
   const handle = new Sqlite(address.path, { timeout: LOCK_WAIT_MS });
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
@@ -67,14 +67,36 @@ function openHandle(address: SqliteAddress, readonly: boolean): Sqlite.Database 
   return handle;
 }
 
-/** Never waits for a reader: that would stop the whole process. */
-function emptyJournal(handle: Sqlite.Database): boolean {
-  handle.pragma('busy_timeout = 0');
+function withPragma(handle: Sqlite.Database, name: string, value: string, work: () => void): void {
+  const usual = Number(handle.pragma(name, { simple: true }));
+  handle.pragma(`${name} = ${value}`);
   try {
-    return handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+    work();
   } finally {
-    handle.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
+    handle.pragma(`${name} = ${usual}`);
   }
+}
+
+/**
+ * `secure_delete` misses the copies that a row leaves behind when SQLite rearranges a page, so an
+ * erasure takes a rewrite of the file. `user_version` counts the erasures that have had theirs,
+ * which lets a later call finish the work after a crash or a restore.
+ */
+function rewriteAfterErasures(handle: Sqlite.Database): void {
+  const erased = handle
+    .prepare("select count(*) from removals where reason = 'erased'")
+    .pluck()
+    .get();
+  if (erased === handle.pragma('user_version', { simple: true })) return;
+  // The new copy of the database would not fit in memory.
+  withPragma(handle, 'temp_store', 'FILE', () => handle.exec('vacuum'));
+  handle.pragma(`user_version = ${Number(erased)}`);
+}
+
+function scrubFiles(handle: Sqlite.Database): void {
+  rewriteAfterErasures(handle);
+  // Waiting for a reader would stop the whole process. A later call empties the journal instead.
+  withPragma(handle, 'busy_timeout', '0', () => handle.pragma('wal_checkpoint(TRUNCATE)'));
 }
 
 export function connectSqlite(address: SqliteAddress, readonly: boolean): Connection {
@@ -113,7 +135,9 @@ export function connectSqlite(address: SqliteAddress, readonly: boolean): Connec
       betweenTransactions(() =>
         address.kind === 'file' ? address : { kind: 'memory', bytes: handle.serialize() }
       ),
-    scrub: () => betweenTransactions(() => emptyJournal(handle)),
+    async scrub() {
+      if (address.kind === 'file') await betweenTransactions(() => scrubFiles(handle));
+    },
     async close() {
       await betweenTransactions(() => undefined);
       await db.destroy();

@@ -1,13 +1,16 @@
 import { copyFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { derivedId, importLead } from '@clinic-crm/core/leads';
 import { DAY_MS } from '@clinic-crm/core/time';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { TABLES } from '../../db/schema';
+import { saveOutcomes } from '../../leads/leadStore';
 import { addLead, pullHistory, pullLeads } from '../../testing/leadCalls';
 import { onEachEngine } from '../../testing/onEachEngine';
 import { createDatabase } from '../../testing/postgres';
+import { startTestServer } from '../../testing/testServer';
 
 /** Every table, every log line, and every byte of the data folder. */
 async function everythingKept({ db, logs, dataDir }) {
@@ -135,4 +138,35 @@ onEachEngine('privacy', kit => {
     const removals = store.select('removals').select('reason').where('id', '=', id);
     expect(await removals.execute()).toEqual([{ reason: 'deleted' }]);
   });
+});
+
+test('erasure also removes the copies that SQLite left behind as rows grew and shrank', async () => {
+  const server = await startTestServer({ engine: 'sqlite' });
+  onTestFinished(server.close);
+  const { admin, store } = await server.addClinic();
+  const { memberId } = admin;
+  const idOf = number => derivedId(String(number));
+  await store.write(async tx => {
+    const context = { ...(await tx.directory()), memberId, at: tx.now };
+    const common = { phone: '+5511912345678', ownerId: memberId, stage: 'new', createdAt: tx.now };
+    const outcomes = Array.from({ length: 4000 }, (_, step) => {
+      const number = (step * 7919) % 1009;
+      const notes = 'n'.repeat((step * step) % 700);
+      return importLead(
+        { ...common, id: idOf(number), name: `Patient ${number}.`, notes },
+        context
+      );
+    });
+    for (const outcome of outcomes) await saveOutcomes(tx, [outcome]);
+  });
+  await server.services.scrub();
+  const namesInFile = () =>
+    readFileSync(join(server.dataDir, 'clinic-crm.sqlite'), 'latin1').match(
+      /(?<=Patient )\d+(?=\.)/g
+    );
+
+  const copied = namesInFile().find((number, index, all) => all.indexOf(number) < index);
+  expect(copied).toBeDefined();
+  expect((await admin.post(`/leads/${idOf(copied)}/erase`)).status).toBe(204);
+  expect(namesInFile()).toHaveLength(1008);
 });
