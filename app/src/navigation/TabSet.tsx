@@ -98,11 +98,20 @@ export function TabSet({ onOpenLead }: TabSetProps) {
 
 const useStyles = themedStyles(palette => ({
   badge: {
+    end: -10,
     fontFamily: typeface.bold,
     fontSize: 11,
     color: palette.onButton,
     backgroundColor: palette.button,
   },
-  label: { fontFamily: typeface.medium, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+  // The margin takes back the item's padding, so that five labels fit a 320 px phone.
+  label: {
+    marginHorizontal: -5,
+    maxWidth: 120,
+    fontFamily: typeface.medium,
+    fontWeight: 'normal',
+    fontSize: 12,
+    lineHeight: 16,
+  },
   hidden: { display: 'none' },
 }));

@@ -18,7 +18,7 @@ export const remindersStrings = {
   snoozeFor: ['Snooze 1 day: {{name}}', 'Adiar 1 dia: {{name}}'],
   markedDone: ['Reminder done', 'Lembrete concluído'],
   snoozedUntil: ['Snoozed until {{moment}}', 'Adiado para {{moment}}'],
-  offTitle: ['Notifications are off', 'As notificações estão desativadas'],
+  offTitle: ['Notifications are off', 'Notificações desativadas'],
   offMessage: [
     'Reminders still appear here, but this device will not alert you.',
     'Os lembretes continuam aqui, mas este aparelho não vai avisar você.',
