@@ -11,16 +11,18 @@ import { useAction } from '@/hooks/forms/useAction';
 
 const schema = interactionFieldsSchema.shape({ at: instantField().required() });
 
+type Values = InferType<typeof schema>;
+
 export function useInteractionForm(leadId: string, onSaved: () => void) {
   const engine = useSyncEngine();
   const { t } = useWords();
   const [openedAt] = useState(() => engine.now());
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm<Values>({
     resolver: yupResolver(schema),
     defaultValues: { type: 'call', text: '', at: openedAt },
   });
 
-  const save = async ({ at, ...fields }: InferType<typeof schema>) => {
+  const save = async ({ at, ...fields }: Values) => {
     if (fields.type === 'note' && fields.text === '') return setError('text', { type: 'required' });
     // A time that was left alone means now, however long the typing took.
     const backdated = at === openedAt ? undefined : at;

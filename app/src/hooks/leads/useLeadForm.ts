@@ -25,10 +25,17 @@ export interface LeadFormSubject {
   copied?: VisibleLead;
 }
 
-/** A WhatsApp sender whose number Meta withholds can be saved without one. */
+/**
+ * A phone that was left alone is no change, and is not checked: WhatsApp brings leads with no
+ * number, or with one that the form would refuse.
+ */
 function schemaFor({ edited }: LeadFormSubject) {
-  const phone = phoneField().transform((text: unknown) => (text === '' ? undefined : text));
-  return leadFieldsSchema.shape({ phone: edited?.phone === null ? phone : phone.required() });
+  const untouched = edited && formatPhone(edited.phone);
+  return leadFieldsSchema.shape({
+    phone: phoneField().transform((phone: unknown, typed: unknown) =>
+      typed === untouched ? undefined : phone
+    ),
+  });
 }
 
 type Values = InferType<ReturnType<typeof schemaFor>>;
@@ -98,7 +105,7 @@ export function useLeadForm(subject: LeadFormSubject) {
 
   const saveUnlessDuplicate = async (values: Values) => {
     const person = { id: leadId, name: values.name, phone: values.phone ?? null };
-    if (isKnown(person.phone)) return storeAndLeave(values, true);
+    if (person.phone === null || isKnown(person.phone)) return storeAndLeave(values, true);
     const found = await engine.read(db => findDuplicates(db, person));
     if (found.length > 0) setDuplicate({ values, matches: found });
     else await storeAndLeave(values, false);

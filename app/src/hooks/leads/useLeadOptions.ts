@@ -1,11 +1,10 @@
 import { SOURCES } from '@clinic-crm/core/model';
-import { foldText } from '@clinic-crm/core/text';
 import { useMemo } from 'react';
 
 import { useDirectory } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 
-/** By name, with those no longer in use at the end. */
+/** Those no longer in use go to the end. */
 function asOptions<Row extends { id: string; name: string }>(
   rows: readonly Row[],
   isRetired: (row: Row) => boolean,
@@ -17,9 +16,8 @@ function asOptions<Row extends { id: string; name: string }>(
       label: row.name,
       retired: isRetired(row),
       detail: isRetired(row) ? retiredNote : undefined,
-      order: `${Number(isRetired(row))}${foldText(row.name)}`,
     }))
-    .sort((one, other) => (one.order < other.order ? -1 : 1));
+    .sort((one, other) => Number(one.retired) - Number(other.retired));
 }
 
 /** The clinic's members, sources and exams, as pickers list them. */

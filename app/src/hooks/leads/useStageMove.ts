@@ -25,7 +25,7 @@ export function useStageMove(saveMove?: SaveMove) {
   const { t, terms } = useWords();
   const [question, setQuestion] = useState<MoveQuestion | null>(null);
   const cancel = () => setQuestion(null);
-  useOnLeadErased(question?.lead.id ?? '', cancel);
+  useOnLeadErased(question?.lead.id, cancel);
 
   const undo = (lead: VisibleLead) =>
     engine
