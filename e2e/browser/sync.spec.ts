@@ -85,8 +85,11 @@ test('with the socket blocked, the 30 s poll still brings changes', async ({ pag
   await expect(statusLine(page)).toContainText('Up to date');
 
   await addLead(clinic.admin, { name: 'Ana Teste' });
-  await page.clock.fastForward(30_000);
-  await expect(cardIn(page, 'Ana Teste')).toBeVisible();
+  // The wait starts when a pull ends, and one may still be under way.
+  await expect(async () => {
+    await page.clock.fastForward(30_000);
+    await expect(cardIn(page, 'Ana Teste')).toBeVisible({ timeout: 2000 });
+  }).toPass();
 });
 
 test('the same patient entered offline joins the existing lead, notes and history too', async ({
@@ -149,7 +152,7 @@ test('refused work waits across a restart, and can still be saved', async ({
   await press(page.getByRole('group', { name: 'Interaction with Ana Teste' }), 'Review');
   await expect(page.getByRole('dialog')).toContainText('Wants a Saturday');
   await checkScreen(page, 'review-deleted');
-  await press(page, 'Save as a new lead');
+  await press(page, 'Save as new');
 
   await expect
     .poll(async () => (await clinic.admin.get('/interactions')).body.interactions)

@@ -1,6 +1,7 @@
 import { KEY_HEADER } from '@clinic-crm/core/sync';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { seededRandom } from '../../bench/generator/random';
 import { startTestServer, type TestServer } from '../../server/src/testing/testServer';
 
 import { simulate } from './simulation/simulate';
@@ -12,8 +13,16 @@ const SEEDS = Number(process.env.SEEDS ?? 200);
 const BATCH = 10;
 const TIME_LIMIT_MS = 300_000;
 
+// The server's ids decide the order of rows in a page, so they too must follow from the seed.
+const serverIds = vi.hoisted(() => ({ next: () => crypto.randomUUID() as string }));
+vi.mock('node:crypto', async original => ({
+  ...(await original()),
+  randomUUID: () => serverIds.next(),
+}));
+
 let server: TestServer;
 beforeEach(async () => {
+  vi.useFakeTimers({ toFake: ['Date'] });
   server = await startTestServer({ engine: 'sqlite', env: { LOG_LEVEL: 'error' } });
 });
 afterEach(() => server.close());
@@ -21,6 +30,8 @@ afterEach(() => server.close());
 async function simulateSeeds(first: number, last: number, sabotage?: Network) {
   const outcomes = new Set<string>();
   for (let seed = first; seed <= last; seed++) {
+    vi.setSystemTime('2030-03-12T12:00:00Z');
+    serverIds.next = seededRandom(-seed).id;
     const answers = await simulate(server, seed, sabotage).catch(error => {
       error.message = `Seed ${seed}: ${error.message}`;
       throw error;

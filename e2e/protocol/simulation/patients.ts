@@ -14,7 +14,7 @@ export class Patients {
   name = () => `Patient ${this.word()}`;
 
   /** Never part of another word, so that a search of the bytes finds only this one. */
-  word = () => `w${++this.made}w`;
+  word = () => `word${++this.made}end`;
 }
 
-export const wordsIn = (value: unknown): string[] => JSON.stringify(value).match(/w\d+w/g) ?? [];
+export const wordsIn = (value: unknown): string[] => JSON.stringify(value).match(/word\d+end/g) ?? [];

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { DAY_MS } from '@clinic-crm/core/time';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { seededRandom } from '../../../bench/generator/random';
 import type { TestServer } from '../../../server/src/testing/testServer';
@@ -15,6 +15,7 @@ import { Referee } from './referee';
 import { Wire } from './wire';
 
 const STEPS = 300;
+const STEP_MS = 3000;
 
 /** One clinic's eventful day on five devices. Returns the server's answer to each command. */
 export async function simulate(server: TestServer, seed: number, sabotage?: Network) {
@@ -55,6 +56,7 @@ export async function simulate(server: TestServer, seed: number, sabotage?: Netw
   }
 
   for (let step = 0; step < STEPS; step++) {
+    vi.setSystemTime(Date.now() + STEP_MS);
     const member = random.pick(members);
     const { device } = member;
     await andSettle(

@@ -40,8 +40,8 @@ export const syncStrings = {
   ],
 
   syncNow: ['Sync now', 'Sincronizar agora'],
-  lastSync: ['Last sync {{when}}', 'Última sincronização {{when}}'],
-  justNow: ['just now', 'agora há pouco'],
+  lastSync: ['Last sync {{when}}', 'Sincronizado {{when}}'],
+  justNow: ['just now', 'agora'],
   minutesAgo: ['{{count}} min ago', 'há {{count}} min'],
   hoursAgo: ['{{count}} h ago', 'há {{count}} h'],
   onMoment: ['on {{moment}}', 'em {{moment}}'],
@@ -116,10 +116,10 @@ export const syncStrings = {
     'O motivo da perda foi removido. Novo motivo',
   ],
   apply: ['Apply', 'Aplicar'],
-  discardMine: ['Discard mine', 'Descartar a minha'],
+  discardMine: ['Discard mine', 'Descartar'],
   saveAgain: ['Save again', 'Salvar de novo'],
   saveThere: ['Save on that lead', 'Salvar nesse lead'],
-  saveAsNew: ['Save as a new lead', 'Salvar como novo lead'],
+  saveAsNew: ['Save as new', 'Salvar como novo'],
   discardWork: [
     'This change was never saved on the server, and will be lost.',
     'Esta alteração não foi salva no servidor e será perdida.',

@@ -130,7 +130,7 @@ async function followNewKey({ write, entry, directory }: Deciding, key: string):
 
 /** History and reminders go to the existing lead. Fields and moves would overwrite it, so they ask. */
 async function handToExisting(deciding: Deciding, leadId: string): Promise<string> {
-  const { write, entry, directory } = deciding;
+  const { write, entry, directory, newId } = deciding;
   const { command } = entry;
   if (command.type !== 'createLead' || !(await findLead(write.tx, leadId))) {
     throw new Refusal(404, 'lead_not_found');
@@ -162,6 +162,7 @@ async function handToExisting(deciding: Deciding, leadId: string): Promise<strin
   );
   await write.outbox.update({
     ...entry,
+    key: newId(),
     command: { type: 'editLead', leadId, changes },
     opened: { ...draft.lead, anchor: null, pending: true },
     cause,
