@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { addLead } from '../../server/src/testing/leadCalls';
 import { onEachEngine } from '../../server/src/testing/onEachEngine';
 
 import { OFFLINE, ONLINE, type Network } from './support/testDevice';
@@ -121,6 +122,21 @@ onEachEngine('replaying the outbox', kit => {
     await device.sync();
     expect(shown.length).toBeGreaterThan(5);
     expect(shown).toEqual(shown.map(() => [4, 3]));
+    await expectInStep();
+  });
+
+  test("a pending reminder never replaces the server's own, which a merge has moved", async () => {
+    const { device, lead, admin, expectInStep } = await clinicWithDevice(kit.server);
+    const kept = await addLead(admin);
+    // Sorts first in its write, so that it comes a page before the removal of its old lead.
+    const reminderId = '00000000-0000-4000-a000-000000000000';
+    const fields = { kind: 'follow_up', dueAt: device.engine.now() } as const;
+    device.network = LOSES_WRITE_REPLIES;
+    await device.engine.submit({ type: 'addReminder', leadId: lead.id, reminderId, fields });
+    await device.engine.idle();
+    await admin.post(`/leads/${kept.id}/merge`, { version: 1, fromLeadId: lead.id });
+    device.network = inPagesOf(1);
+    await device.sync();
     await expectInStep();
   });
 

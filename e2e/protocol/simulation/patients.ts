@@ -17,4 +17,5 @@ export class Patients {
   word = () => `word${++this.made}end`;
 }
 
-export const wordsIn = (value: unknown): string[] => JSON.stringify(value).match(/word\d+end/g) ?? [];
+export const wordsIn = (value: unknown): string[] =>
+  JSON.stringify(value).match(/word\d+end/g) ?? [];

@@ -64,6 +64,8 @@ export const putReminders = bulkWriter<VisibleReminder>({
     'id', 'clinicId', 'leadId', 'memberId', 'kind', 'dueAt', 'status', 'notifiedAt', 'automatic',
     'pending',
   ],
+  // A merge can bring the server's own under another lead while the command is still shown.
+  replaces: 'excluded.pending = 0',
 });
 
 export const putRemovedLeads = bulkWriter<Removal>({
