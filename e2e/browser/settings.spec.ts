@@ -6,9 +6,14 @@ import { checkScreen, expect, signIn, submitSignInForm, test } from '../support/
 const row = (page, name) => page.getByRole('button', { name });
 const sheet = page => page.getByRole('dialog').last();
 
-async function saveName(page, name) {
+async function submitName(page, name) {
   await field(sheet(page), 'Name').fill(name);
   await button(sheet(page), 'Save').click();
+}
+
+async function saveName(page, name) {
+  await submitName(page, name);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 test('staff see only Profile and Appearance, even by address', async ({ page, clinic }) => {
@@ -114,10 +119,9 @@ test('an admin adds, renames, archives and restores exams', async ({ page, clini
   await expect(page.getByText('No exams yet')).toBeVisible();
   await button(page, 'Add exam').click();
   await saveName(page, 'Ressonância');
-  await button(page, 'Rename Ressonância').waitFor();
 
   await button(page, 'Add exam').click();
-  await saveName(page, 'RESSONANCIA');
+  await submitName(page, 'RESSONANCIA');
   await expect(page.getByText('The catalog already has an exam with this name.')).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('RESSONANCIA');
   await saveName(page, 'Raio X');
@@ -137,7 +141,7 @@ test('an admin edits the loss reasons, and the clinic’s name and zone', async 
   await clinic.admin.patch('/clinic', { lossReasons: ['Price', 'Other'] });
   await signIn(page, clinic.admin, 'settings/loss-reasons');
   await button(page, 'Add reason').click();
-  await saveName(page, 'price');
+  await submitName(page, 'price');
   await expect(page.getByText('This reason is already on the list.')).toBeVisible();
   await saveName(page, 'Too far');
   await button(page, 'Rename Price').click();
@@ -168,7 +172,7 @@ test('offline, a setting says that it needs a connection and keeps the text', as
   await signIn(page, clinic.admin, 'settings/exams');
   await button(page, 'Add exam').click();
   await page.context().setOffline(true);
-  await saveName(page, 'Mamografia');
+  await submitName(page, 'Mamografia');
   await expect(page.getByText('This needs a connection to the server.')).toBeVisible();
 
   await page.context().setOffline(false);

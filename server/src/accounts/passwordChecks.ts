@@ -1,4 +1,3 @@
-
 import type { SignInInput } from '@clinic-crm/core/accounts';
 import type { Instant } from '@clinic-crm/core/model';
 import { Refusal, refuseField } from '@clinic-crm/core/problems';

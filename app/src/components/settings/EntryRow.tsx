@@ -19,7 +19,7 @@ export function EntryRow({ name, onRename, action }: EntryRowProps) {
         <View style={styles.buttons}>
           <RoundButton
             variant="plain"
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('settings.rename', { name })}
             onPress={onRename}
           />

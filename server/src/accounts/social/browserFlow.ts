@@ -1,4 +1,3 @@
-
 import { PHONE_SOCIAL_URL, type SocialStartInput } from '@clinic-crm/core/accounts';
 import { Refusal } from '@clinic-crm/core/problems';
 import { textField } from '@clinic-crm/core/schemas';
