@@ -32,7 +32,7 @@ export function ReminderList(props: ReminderListProps) {
   return (
     <SectionList
       sections={sections}
-      initialNumToRender={12}
+      initialNumToRender={9}
       scrollEnabled={scrollEnabled}
       windowSize={7}
       stickySectionHeadersEnabled={false}

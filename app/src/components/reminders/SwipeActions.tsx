@@ -26,6 +26,27 @@ interface SwipeActionsProps {
   children: ReactNode;
 }
 
+function Cues() {
+  const { t } = useWords();
+  const styles = useStyles();
+  return (
+    <>
+      <View aria-hidden style={[styles.cue, styles.doneCue]}>
+        <Icon name="checkmark" tone="onButton" />
+        <AppText variant="label" tone="onButton">
+          {t('reminders.done')}
+        </AppText>
+      </View>
+      <View aria-hidden style={[styles.cue, styles.snoozeCue]}>
+        <Icon name="alarm-outline" tone="warning" />
+        <AppText variant="label" tone="warning">
+          {t('reminders.snooze')}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
 /** Swipe right for done, left to snooze. */
 export function SwipeActions({
   onComplete,
@@ -33,9 +54,9 @@ export function SwipeActions({
   setScrollEnabled,
   children,
 }: SwipeActionsProps) {
-  const { t } = useWords();
   const styles = useStyles();
   const [isSwiping, setIsSwiping] = useState(false);
+  const [showsCues, setShowsCues] = useState(false);
   return (
     <SwipeRow
       stopLeftSwipe={REACH}
@@ -45,7 +66,10 @@ export function SwipeActions({
       disableHiddenLayoutCalculation
       useNativeDriver={Platform.OS !== 'web'}
       setScrollEnabled={setScrollEnabled}
-      swipeGestureBegan={() => setIsSwiping(true)}
+      swipeGestureBegan={() => {
+        setIsSwiping(true);
+        setShowsCues(true);
+      }}
       onRowClose={() => setIsSwiping(false)}
       swipeGestureEnded={(_, { translateX }) => {
         if (translateX > COMMIT) onComplete();
@@ -57,18 +81,7 @@ export function SwipeActions({
       <View />
       <View style={[styles.row, isSwiping && styles.untouchable]}>
         {children}
-        <View aria-hidden style={[styles.cue, styles.doneCue]}>
-          <Icon name="checkmark" tone="onButton" />
-          <AppText variant="label" tone="onButton">
-            {t('reminders.done')}
-          </AppText>
-        </View>
-        <View aria-hidden style={[styles.cue, styles.snoozeCue]}>
-          <Icon name="alarm-outline" tone="warning" />
-          <AppText variant="label" tone="warning">
-            {t('reminders.snooze')}
-          </AppText>
-        </View>
+        {showsCues && <Cues />}
       </View>
     </SwipeRow>
   );
