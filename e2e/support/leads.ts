@@ -1,5 +1,6 @@
-import type { Lead } from '@clinic-crm/core/model';
 import type { Page } from '@playwright/test';
+
+import type { Lead } from '@clinic-crm/core/model';
 
 import type { TestServer } from '../../server/src/testing/testServer';
 

@@ -2,8 +2,8 @@ import { STAGES } from '@clinic-crm/core/model';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useToday } from '@/hooks/time/useToday';
 import { useDrag, useDragController } from '@/hooks/funnel/useDrag';
+import { useToday } from '@/hooks/time/useToday';
 import type { BoardColumn } from '@/services/replica/boardQueries';
 import { space, useIsWide } from '@/theme';
 

@@ -13,15 +13,15 @@ import {
   type IconName,
   type LabelledAction,
 } from '@/components/common';
-import { useToday } from '@/hooks/time/useToday';
 import type { LeadDetail } from '@/hooks/leads/useLeadDetail';
 import { useNames } from '@/hooks/leads/useNames';
 import { useScreenNavigation } from '@/hooks/navigation';
 import { useDirectory } from '@/hooks/sync';
+import { useToday } from '@/hooks/time/useToday';
 import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
-import { daysInStage } from '@/utils/daysInStage';
 import { space, usePalette } from '@/theme';
+import { daysInStage } from '@/utils/daysInStage';
 
 import { PendingMark } from './LeadMarks';
 

@@ -30,7 +30,7 @@ export function useBoard() {
   );
 
   // The card shows in its new column at once, and until the stored move has been read back.
-  const move = useStageMove(async (lead: VisibleLead, changes: MoveChanges) => {
+  const move = useStageMove(async (lead, changes) => {
     setLanding({ ...lead, stage: changes.stage, stageChangedAt: engine.now(), pending: true });
     try {
       const moved = await engine.edit(lead, changes);

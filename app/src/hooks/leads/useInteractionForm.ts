@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
+import { useAction } from '@/hooks/forms/useAction';
 import { useSyncEngine } from '@/hooks/sync';
 import { useWords } from '@/i18n';
-
-import { useAction } from '@/hooks/forms/useAction';
 
 const schema = interactionFieldsSchema.shape({ at: instantField().required() });
 
@@ -23,11 +22,15 @@ export function useInteractionForm(leadId: string, onSaved: () => void) {
   });
 
   const save = async ({ at, ...fields }: Values) => {
-    if (fields.type === 'note' && fields.text === '') return setError('text', { type: 'required' });
+    if (fields.type === 'note' && fields.text === '') {
+      setError('text', { type: 'required' });
+      return;
+    }
     // A time that was left alone means now, however long the typing took.
     const backdated = at === openedAt ? undefined : at;
     if (backdated && backdated > engine.now()) {
-      return setError('at', { type: 'worded', message: t('leads.timeInFuture') });
+      setError('at', { type: 'worded', message: t('leads.timeInFuture') });
+      return;
     }
     const interactionId = engine.newId();
     await engine.submit(

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { InferType } from 'yup';
 
+import { useAction } from '@/hooks/forms/useAction';
 import { useScreenNavigation } from '@/hooks/navigation';
 import { useDirectory, useOnLeadErased, useSyncEngine } from '@/hooks/sync';
 import type { VisibleLead } from '@/services/replica';
@@ -13,7 +14,6 @@ import { findDuplicates } from '@/services/replica/leadQueries';
 import { haptics } from '@/utils/haptics';
 
 import { showFailure } from './showFailure';
-import { useAction } from '@/hooks/forms/useAction';
 import { useDuplicateWatch } from './useDuplicateWatch';
 import { useLeadOptions } from './useLeadOptions';
 import { useMerge } from './useMerge';
