@@ -1,4 +1,4 @@
-import { expect, openTab, signIn, submitSignInForm, test } from '../support/fixtures';
+import { checkScreen, expect, openTab, signIn, submitSignInForm, test } from '../support/fixtures';
 
 const signInButton = page => page.getByRole('button', { name: 'Sign in', exact: true });
 const storedToken = page =>
@@ -24,6 +24,7 @@ test('a link to a lead survives signing in, a reload and Back', async ({ page, c
   await expect(page).toHaveURL(/\/app\/leads$/);
   await openTab(page, 'Reminders');
   await expect(page).toHaveURL(/\/app\/reminders$/);
+  await checkScreen(page, 'second-tab');
   await page.goBack();
   await expect(page.getByRole('heading', { name: 'Leads', exact: true })).toBeVisible();
 });

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from that pattern. */
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 

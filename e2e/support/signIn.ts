@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEVICE_HEADER } from '@clinic-crm/core/sync';
 import type { Page } from '@playwright/test';
+
+import { DEVICE_HEADER } from '@clinic-crm/core/sync';
 
 export interface Login {
   email: string;

@@ -15,6 +15,7 @@ import { themedStyles, typeface, usePalette } from '@/theme';
 
 import { TABS, type Tab } from './registry';
 import { stackOptions } from './stackOptions';
+import { TabScene } from './TabScene';
 
 const BAR_HEIGHT = 60;
 
@@ -89,7 +90,11 @@ export function TabSet({ onOpenLead }: TabSetProps) {
                 : styles.hidden,
           })}
         >
-          {() => <TabStack tab={tab} />}
+          {() => (
+            <TabScene>
+              <TabStack tab={tab} />
+            </TabScene>
+          )}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -3,9 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { STORED } from '@/constants/storage';
 import { APPEARANCES, type Appearance } from '@/theme';
 
-import { appearanceChosen } from './slices/appearanceSlice';
-
 import { store } from '.';
+import { appearanceChosen } from './slices/appearanceSlice';
 
 export async function restoreAppearance(): Promise<void> {
   const stored = await AsyncStorage.getItem(STORED.appearance);

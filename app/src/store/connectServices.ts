@@ -1,8 +1,7 @@
 import { session } from '@/services/session';
 
-import { sessionChanged } from './slices/sessionSlice';
-
 import { store } from '.';
+import { sessionChanged } from './slices/sessionSlice';
 
 /** Feeds the store from the services. Returns what disconnects them. */
 export function connectServices(): () => void {

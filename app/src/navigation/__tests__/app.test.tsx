@@ -23,7 +23,7 @@ jest.mock('axios', () => {
 jest.mock('@/services/sync/liveLink');
 jest.mock('@/services/replica/expoSqlite', () => ({
   openExpoSqlite: async () =>
-    require('@/services/sync/__tests__/support/nodeSqlite').openNodeSqlite(),
+    jest.requireActual('@/services/sync/__tests__/support/nodeSqlite').openNodeSqlite(),
 }));
 
 const lead = aLead();
