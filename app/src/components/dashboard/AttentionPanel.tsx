@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.between,
+    rowGap: space.xs,
     paddingBottom: space.sm,
   },
   concern: { flexGrow: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { AppText, Panel } from '@/components/common';
 import { useFigureWords } from '@/hooks/dashboard/useFigureWords';
-import { space, usePalette } from '@/theme';
+import { space, useIsWide, usePalette } from '@/theme';
 
 import { ChangeMark, useSpokenFigure } from './ChangeMark';
 import { HowCounted } from './HowCounted';
@@ -61,7 +61,9 @@ export function ConversionCard({ summary, figures, onOpen }: ConversionCardProps
 
 function RateRing({ rate }: { rate: number }) {
   const palette = usePalette();
-  const size = useWindowDimensions().width < 360 ? 72 : 90;
+  const isNarrow = useWindowDimensions().width < 360;
+  const phoneSize = isNarrow ? 72 : 90;
+  const size = useIsWide() ? 140 : phoneSize;
   const middle = size / 2;
   const radius = middle - RING_STROKE / 2;
   const length = 2 * Math.PI * radius;
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.md,
   },

@@ -24,6 +24,7 @@ export function Figures(props: SectionProps) {
   const figures = headlineFigures(summary, language);
   // What is picked in a chart belongs to one period.
   const periodKey = `${summary.period.from} ${summary.period.to}`;
+  const arrivals = <ArrivalsPanel key={`arrivals ${periodKey}`} {...props} />;
 
   return (
     <>
@@ -57,7 +58,7 @@ export function Figures(props: SectionProps) {
               <FunnelPanel {...props} />
               <StagesPanel {...props} />
               <SourcesPanel {...props} />
-              {isWide && <ArrivalsPanel key={`arrivals ${periodKey}`} {...props} />}
+              {isWide && arrivals}
             </>
           }
           right={
@@ -65,7 +66,7 @@ export function Figures(props: SectionProps) {
               <ExamsPanel {...props} />
               <LossesPanel {...props} />
               <TeamPanel {...props} />
-              {!isWide && <ArrivalsPanel key={periodKey} {...props} />}
+              {!isWide && arrivals}
             </>
           }
         />

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     gap: 2,
     paddingVertical: space.between,
-    paddingRight: space.sm,
+    paddingRight: space.xs,
   },
   fullWidth: { flexBasis: '100%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },

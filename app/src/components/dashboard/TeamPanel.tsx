@@ -120,7 +120,7 @@ function SortHeading({ title, height, isNumeric, descending, onPress }: SortHead
 }
 
 const useStyles = themedStyles(palette => ({
-  table: { flexDirection: 'row', marginTop: -space.sm },
+  table: { flexDirection: 'row' },
   names: { width: '30%' },
   figures: { flex: 1 },
   column: { flexGrow: 1 },

@@ -47,7 +47,7 @@ export const dashboardStrings = {
   converted_one: ['{{total}} converted', '{{total}} convertido'],
   converted_other: ['{{total}} converted', '{{total}} convertidos'],
   noLosses: ['No lead of this period is in Lost.', 'Nenhum lead deste período está em Perdido.'],
-  showAll: ['Show all {{total}}', 'Mostrar os {{total}}'],
+  showAll: ['Show all {{total}}', 'Mostrar todos ({{total}})'],
   showFewer: ['Show fewer', 'Mostrar menos'],
   earlier: ['Earlier: {{chart}}', 'Anterior: {{chart}}'],
   later: ['Later: {{chart}}', 'Seguinte: {{chart}}'],
