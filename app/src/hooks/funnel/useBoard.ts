@@ -1,7 +1,7 @@
 import type { Stage } from '@clinic-crm/core/model';
 import { useState } from 'react';
 
-import { useStageMove, type MoveChanges } from '@/hooks/leads/useStageMove';
+import { useStageMove } from '@/hooks/leads/useStageMove';
 import { useStoreDispatch, useStoreSelector } from '@/hooks/store';
 import { useReplicaQuery, useSyncEngine } from '@/hooks/sync';
 import type { VisibleLead } from '@/services/replica';

@@ -9,7 +9,7 @@ import { showToast } from '@/utils/toast';
 
 import { showFailure } from './showFailure';
 
-export type MoveChanges = LeadChanges & { stage: Stage };
+type MoveChanges = LeadChanges & { stage: Stage };
 
 /** What the member is being asked. `lead` is the row as it was when the move began. */
 interface MoveQuestion {
