@@ -48,7 +48,7 @@ export async function renderTabs(path, { appearance = 'light', ...rows } = {}) {
   store.dispatch(sessionChanged({ status: 'ready', serverUrl, membership }));
 
   const tabs = (
-    <SyncProvider running={{ engine, link: { view: () => doNothing } }}>
+    <SyncProvider running={{ engine, link: { view: () => doNothing } }} onOpenLead={doNothing}>
       <TabSet onOpenLead={doNothing} />
     </SyncProvider>
   );

@@ -8,7 +8,6 @@ import type { SyncAccount } from '@/services/sync/deviceSync';
 
 import { FirstSync } from './FirstSync';
 import { GateMessage } from './GateMessage';
-import { ReviewHost } from './ReviewHost';
 import { SyncProvider } from './SyncProvider';
 
 interface SyncGateProps {
@@ -56,9 +55,12 @@ export function SyncGate({
     );
   }
   return (
-    <SyncProvider running={opening} whileLoading={<FirstSync onSignOut={onSignOut} />}>
+    <SyncProvider
+      running={opening}
+      onOpenLead={onOpenLead}
+      whileLoading={<FirstSync onSignOut={onSignOut} />}
+    >
       {children}
-      <ReviewHost onOpenLead={onOpenLead} />
     </SyncProvider>
   );
 }

@@ -4,6 +4,7 @@ import { emptyCopy, type ClinicDirectory } from './copyState';
 import { layOverlay, liftOverlay } from './overlay';
 import type { ReplicaWrite } from './replica';
 import { deleteRows, putInteractions, putLeads, putReminders, putRemovedLeads } from './rowWrites';
+import { LEAD_INDEXES } from './schema';
 import { IN_LIST, type SqlWriter } from './sql';
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
@@ -27,6 +28,7 @@ export async function storeLeadsPage(
   const removed = removalsOf(page, 'lead');
   const erased = idsOf(removed.filter(({ reason }) => reason === 'erased'));
 
+  if (!state.hasLeads && state.leadsCursor === null) await dropLeadIndexes(tx);
   await outbox.markSeen(page.more ? pulledIds : undefined);
   const ownIds = new Set(await liftOverlay(tx));
   await putLeads(
@@ -43,6 +45,7 @@ export async function storeLeadsPage(
   await deleteRows(tx, 'outbox', 'leadId', erased);
   const showing = await outbox.showing();
   await layOverlay(tx, showing, directory);
+  if (!state.hasLeads && !page.more) await buildLeadIndexes(tx);
 
   write.state = {
     ...state,
@@ -77,6 +80,16 @@ export async function startOver(write: ReplicaWrite): Promise<void> {
   await write.outbox.requeueAccepted();
   write.state = { ...write.state, leadsCursor: null, historyCursor: null, needsScrub: true };
   write.change = { leadIds: 'all', byOthers: [], erased: [] };
+}
+
+async function dropLeadIndexes(tx: SqlWriter): Promise<void> {
+  for (const name of Object.keys(LEAD_INDEXES)) await tx.run(`DROP INDEX IF EXISTS ${name}`);
+}
+
+async function buildLeadIndexes(tx: SqlWriter): Promise<void> {
+  for (const [name, columns] of Object.entries(LEAD_INDEXES)) {
+    await tx.run(`CREATE INDEX ${name} ON leads ${columns}`);
+  }
 }
 
 async function removeReminders(tx: SqlWriter, ids: string[]): Promise<{ leadId: string }[]> {

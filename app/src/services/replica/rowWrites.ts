@@ -21,8 +21,10 @@ function bulkWriter<Row>({ table, fields, derived = {}, replaces = 'true' }: Tab
   const columns = [...fields, ...Object.keys(derived)];
   const derivers = Object.values(derived);
   const updated = columns.filter(column => column !== 'id');
+  // The offset stops SQLite from inlining the subquery, and so parsing each row once per column.
   const sql = `INSERT INTO ${table} (${columns.join()})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+    SELECT ${columns.map((_, index) => `item ->> '$[${index}]'`).join()}
+    FROM (SELECT jsonb(value) AS item FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true
     ON CONFLICT DO UPDATE SET ${updated.map(column => `${column} = excluded.${column}`).join()}
     WHERE ${replaces}`;
   const valuesOf = (row: Row) => [

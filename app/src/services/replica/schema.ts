@@ -9,6 +9,15 @@ export const CONNECTION_SETTINGS = `
   PRAGMA temp_store = MEMORY;
 `;
 
+/** Built when a first sync ends, which is far quicker than keeping them up page by page. */
+export const LEAD_INDEXES = {
+  leadsOnBoard: '(stage, stageChangedAt, ownerId, source, examIds)',
+  leadsByCreation: '(createdAt, stage, searchName, phone)',
+  leadsByContact: '(lastContactAt, createdAt, stage, searchName, phone)',
+  leadsByPhone: '(phoneTail)',
+  leadsWaiting: '(lastInboundAt) WHERE waiting = 1',
+};
+
 /**
  * Screens read `leads`, `interactions` and `reminders`: the server's rows with the outbox applied.
  * While a command covers a lead, the server's own rows for it wait in `covered`.
@@ -22,11 +31,6 @@ export const SCHEMA = `
     lastMoveAt TEXT, lastMoveId TEXT, anchor TEXT, pending INTEGER, searchName TEXT,
     phoneTail TEXT, waiting INTEGER, notes TEXT
   );
-  CREATE INDEX leadsOnBoard ON leads (stage, stageChangedAt, ownerId, source, examIds);
-  CREATE INDEX leadsByCreation ON leads (createdAt, stage, searchName, phone);
-  CREATE INDEX leadsByContact ON leads (lastContactAt, createdAt, stage, searchName, phone);
-  CREATE INDEX leadsByPhone ON leads (phoneTail);
-  CREATE INDEX leadsWaiting ON leads (lastInboundAt) WHERE waiting = 1;
 
   CREATE TABLE interactions (
     id TEXT PRIMARY KEY, clinicId TEXT, leadId TEXT, memberId TEXT, type TEXT, text TEXT, at TEXT,

@@ -32,6 +32,8 @@ export interface PageProgress {
   remaining: number;
 }
 
+type Answer = Extract<SyncReply, { kind: 'accepted' | 'refused' }>;
+
 interface ExchangeParts {
   replica: Replica;
   transport: SyncTransport;
@@ -43,6 +45,7 @@ interface ExchangeParts {
 export class Exchange {
   /** Keys of the commands refused since the member was last told. */
   readonly refusedKeys: string[] = [];
+  private nextPage?: Promise<Answer>;
   private failing = { key: '', times: 0, hasPulledSince: false };
 
   constructor(private readonly parts: ExchangeParts) {}
@@ -69,19 +72,21 @@ export class Exchange {
 
   async pullLeads(): Promise<PageProgress | 'restored'> {
     const { replica, memberId, deviceNow } = this.parts;
-    const { pending, review } = replica.counts;
-    const page = await this.readFeed<LeadsPage>({
-      method: 'GET',
-      path: feedPath('/leads', replica.state.leadsCursor),
-      headers: { [UNSENT_HEADER]: String(pending + review) },
-    });
+    const reply = this.nextPage ?? this.askForLeads(replica.state.leadsCursor);
+    this.nextPage = undefined;
+    const page = await this.readFeed<LeadsPage>(reply);
     if (!page) return 'restored';
+    // No command can be sent in between during a first sync, so its next page may travel already.
+    const readsAhead = page.more && !replica.state.hasLeads && replica.counts.pending === 0;
+    const nextPage = readsAhead ? this.askForLeads(page.cursor) : undefined;
+    nextPage?.catch(() => undefined);
     const lastSyncMs = deviceNow();
     const clockOffsetMs = Date.parse(page.serverTime) - lastSyncMs;
     await replica.write(async write => {
       await storeLeadsPage(write, page, memberId);
       write.state = { ...write.state, clockOffsetMs, lastSyncMs };
     });
+    this.nextPage = nextPage;
     this.failing.hasPulledSince = true;
     const rows = page.leads.length + page.reminders.length + page.removed.length;
     return { more: page.more, rows, remaining: page.remaining };
@@ -89,25 +94,33 @@ export class Exchange {
 
   async pullHistory(): Promise<PageProgress | 'restored'> {
     const { replica } = this.parts;
-    const page = await this.readFeed<InteractionsPage>({
-      method: 'GET',
-      path: feedPath('/interactions', replica.state.historyCursor),
-    });
+    const page = await this.readFeed<InteractionsPage>(
+      this.ask({
+        method: 'GET',
+        path: feedPath('/interactions', replica.state.historyCursor),
+      })
+    );
     if (!page) return 'restored';
     await replica.write(write => storeHistoryPage(write, page));
     return { more: page.more, rows: page.interactions.length, remaining: page.remaining };
   }
 
   /** Null when the server does not know the cursor, and the copy has been emptied. */
-  private async readFeed<Page>(request: SyncRequest): Promise<Page | null> {
-    const reply = await this.ask(request);
+  private async readFeed<Page>(answer: Promise<Answer>): Promise<Page | null> {
+    const reply = await answer;
     if (reply.kind === 'accepted') return reply.body as Page;
     if (reply.answer?.error.code !== 'unknown_cursor') throw new Interruption('server');
     await this.parts.replica.write(startOver);
     return null;
   }
 
-  private async ask(request: SyncRequest) {
+  private askForLeads(cursor: string | null): Promise<Answer> {
+    const { pending, review } = this.parts.replica.counts;
+    const headers = { [UNSENT_HEADER]: String(pending + review) };
+    return this.ask({ method: 'GET', path: feedPath('/leads', cursor), headers });
+  }
+
+  private async ask(request: SyncRequest): Promise<Answer> {
     const reply = await this.parts.transport(request);
     if (reply.kind === 'accepted') return reply;
     if (reply.kind !== 'refused') throw new Interruption(reply.kind);
