@@ -1,7 +1,8 @@
+import type { Page } from '@playwright/test';
+
 import { generateLeads } from '../../bench/generator';
 import type { ClinicStore } from '../../server/src/db/clinicStore';
 import { saveOutcomes } from '../../server/src/leads/leadStore';
-import type { Page } from '@playwright/test';
 
 /** A headline card, by the start of its name. */
 export const cardOf = (page: Page, figure: string) =>

@@ -60,6 +60,9 @@ function sift(leads: Iterable<LeadFacts>, query: SummaryQuery) {
   const attention = { waiting: 0, stalled: 0, pastAppointments: 0 };
   for (const lead of leads) {
     if (lead.waitingSince !== null) attention.waiting += 1;
+    // Most of a large clinic was settled long ago, and a phone has no JIT to make the rest cheap.
+    const isSettled = lead.quietSince === null && lead.appointmentAt === null;
+    if (isSettled && (lead.convertedAt ?? lead.createdAt) < start) continue;
     if (!passesFilters(lead, filters)) continue;
     if (isStalled(lead, now)) attention.stalled += 1;
     if (isPastAppointment(lead, now)) attention.pastAppointments += 1;

@@ -1,5 +1,3 @@
-import { LRUCache } from 'lru-cache';
-
 import {
   leadsBehind,
   summarize,
@@ -7,6 +5,7 @@ import {
   type Summary,
   type SummaryQuery,
 } from '@clinic-crm/core/dashboard';
+import { LRUCache } from 'lru-cache';
 
 import type { ClinicStore } from '../db/clinicStore';
 

@@ -44,8 +44,7 @@ export function ArrivalsPanel({ summary, onOpen }: SectionProps) {
     return (
       <>
         <Rect
-          x={(index % HOURS) * column}
-          y={weekdayAt(index) * rowHeight + 0.5}
+          transform={`translate(${(index % HOURS) * column} ${weekdayAt(index) * rowHeight + 0.5})`}
           width={column}
           height={rowHeight - 1}
           rx={4}

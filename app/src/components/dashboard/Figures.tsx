@@ -1,5 +1,5 @@
 import { headlineFigures } from '@clinic-crm/core/dashboard';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StateMessage } from '@/components/common';
@@ -16,75 +16,89 @@ import { StatCards } from './StatCards';
 import { TeamPanel } from './TeamPanel';
 import { TrendPanel } from './TrendPanel';
 
-/** Lays the sections out in one column, or in two on a wide screen. */
+/** The headline answers a change first; the sections under it follow without holding it up. */
 export function Figures(props: SectionProps) {
-  const { summary, onOpen } = props;
-  const { t, words, language } = useFigureWords();
-  const isWide = useIsWide();
-  const figures = headlineFigures(summary, language);
-  // What is picked in a chart belongs to one period.
-  const periodKey = `${summary.period.from} ${summary.period.to}`;
-  const arrivals = <ArrivalsPanel key={`arrivals ${periodKey}`} {...props} />;
-
+  const deferred = useDeferredValue(props);
   return (
     <>
-      <Columns
-        isWide={isWide}
-        left={
-          <>
-            <ConversionCard {...props} figures={figures} />
-            <StatCards figures={figures} keys={['created', 'firstResponse']} onOpen={onOpen} />
-          </>
-        }
-        right={
-          <>
-            <AttentionPanel {...props} />
-            {summary.created + summary.doneInPeriod > 0 && (
-              <StatCards
-                figures={figures}
-                keys={['doneInPeriod', 'lost', 'timeToSchedule', 'timeToDone']}
-                onOpen={onOpen}
-              />
-            )}
-          </>
-        }
-      />
-      {summary.created > 0 ? (
-        <Columns
-          isWide={isWide}
-          left={
-            <>
-              <TrendPanel key={periodKey} {...props} />
-              <FunnelPanel {...props} />
-              <StagesPanel {...props} />
-              <SourcesPanel {...props} />
-              {isWide && arrivals}
-            </>
-          }
-          right={
-            <>
-              <ExamsPanel {...props} />
-              <LossesPanel {...props} />
-              <TeamPanel {...props} />
-              {!isWide && arrivals}
-            </>
-          }
-        />
-      ) : (
-        <>
-          <StateMessage
-            icon="stats-chart-outline"
-            title={words.term.noData}
-            message={t('dashboard.noDataHint')}
-          />
-          {summary.doneInPeriod > 0 && <TeamPanel {...props} />}
-        </>
-      )}
+      <Headline {...props} />
+      <Sections {...deferred} />
     </>
   );
 }
 
-function Columns({ isWide, left, right }: { isWide: boolean; left: ReactNode; right: ReactNode }) {
+function Headline(props: SectionProps) {
+  const { summary, onOpen } = props;
+  const figures = headlineFigures(summary, useFigureWords().language);
+  return (
+    <Columns
+      left={
+        <>
+          <ConversionCard {...props} figures={figures} />
+          <StatCards figures={figures} keys={['created', 'firstResponse']} onOpen={onOpen} />
+        </>
+      }
+      right={
+        <>
+          <AttentionPanel {...props} />
+          {summary.created + summary.doneInPeriod > 0 && (
+            <StatCards
+              figures={figures}
+              keys={['doneInPeriod', 'lost', 'timeToSchedule', 'timeToDone']}
+              onOpen={onOpen}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const Sections = memo(function Sections(props: SectionProps) {
+  const { created, doneInPeriod, period } = props.summary;
+  const { t, words } = useFigureWords();
+  const isWide = useIsWide();
+  if (created === 0) {
+    return (
+      <>
+        <StateMessage
+          icon="stats-chart-outline"
+          title={words.term.noData}
+          message={t('dashboard.noDataHint')}
+        />
+        {doneInPeriod > 0 && <TeamPanel {...props} />}
+      </>
+    );
+  }
+
+  const arrivals = <ArrivalsPanel {...props} />;
+  return (
+    <Columns
+      left={
+        <>
+          {/* The bar that was picked belongs to one period. */}
+          <TrendPanel key={period.from + period.to} {...props} />
+          <FunnelPanel {...props} />
+          <StagesPanel {...props} />
+          <SourcesPanel {...props} />
+          {isWide && arrivals}
+        </>
+      }
+      right={
+        <>
+          <ExamsPanel {...props} />
+          <LossesPanel {...props} />
+          <TeamPanel {...props} />
+          {!isWide && arrivals}
+        </>
+      }
+    />
+  );
+});
+
+/** Side by side on a wide screen, and otherwise one after the other. */
+function Columns({ left, right }: { left: ReactNode; right: ReactNode }) {
+  const isWide = useIsWide();
   return (
     <View style={[styles.spaced, isWide && styles.beside]}>
       <View style={[styles.spaced, isWide && styles.half]}>{left}</View>

@@ -50,7 +50,7 @@ export function TrendPanel({ summary, onOpen }: SectionProps) {
     return (
       <>
         <Rect
-          x={(index + 0.5) * slot - markWidth / 2}
+          transform={`translate(${(index + 0.5) * slot - markWidth / 2} 0)`}
           width={markWidth}
           height={HEIGHT}
           rx={Math.min(markWidth / 2, 9)}

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
-
 import { importLead } from '@clinic-crm/core/leads';
+import { expect, test } from 'vitest';
 
 import { saveOutcomes } from '../../leads/leadStore';
 import { addLead } from '../../testing/leadCalls';
