@@ -9,12 +9,12 @@ import { addTo, countOf, groupBy, largestFirst, rateOf, tallyOf, timingOf } from
 export function seriesOf(cohort: LeadFacts[], bars: Period[], zone: Zone): Summary['series'] {
   const byDay = groupBy(cohort, lead => Math.floor(zone.toWall(lead.createdAt) / DAY_MS));
   return bars.map(bar => {
-    const days: LeadFacts[][] = [];
+    let leads: LeadFacts[] = [];
     for (let day = dayNumber(bar.from), last = dayNumber(bar.to); day <= last; day += 1) {
-      const leads = byDay.get(day);
-      if (leads) days.push(leads);
+      const ofDay = byDay.get(day);
+      if (ofDay) leads = leads.concat(ofDay);
     }
-    return { ...bar, ...tallyOf(days.flat()) };
+    return { ...bar, ...tallyOf(leads) };
   });
 }
 

@@ -23,13 +23,13 @@ export function timingOf(
   leads: LeadFacts[],
   durationOf: (lead: LeadFacts) => number | null
 ): Timing {
-  const durations: number[] = [];
+  const durations = new Float64Array(leads.length);
+  let count = 0;
   for (const lead of leads) {
     const duration = durationOf(lead);
-    if (duration !== null) durations.push(duration);
+    if (duration !== null) durations[count++] = duration;
   }
-  const count = durations.length;
-  const sorted = new Float64Array(durations).sort();
+  const sorted = durations.subarray(0, count).sort();
   const lower = sorted[(count - 1) >> 1];
   const upper = sorted[count >> 1];
   return {

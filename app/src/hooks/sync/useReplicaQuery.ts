@@ -25,7 +25,7 @@ export function useReplicaQuery<T>(
   { leadId, enabled, keepPrevious, isLarge }: ReplicaQueryOptions = {}
 ) {
   const engine = useSyncEngine();
-  return useQuery({
+  return useQuery<T>({
     queryKey: [...REPLICA_KEY, ...key],
     // A read that a newer change has overtaken while it waited its turn is not worth running.
     queryFn: ({ signal }) =>
