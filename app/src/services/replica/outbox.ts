@@ -39,6 +39,8 @@ export interface OutboxEntry extends NewEntry {
 export interface OutboxCounts {
   pending: number;
   review: number;
+  /** Sent or seen. */
+  accepted: number;
 }
 
 /** Until the member decides whether this lead should exist, its other commands wait. */
@@ -92,10 +94,11 @@ export class OutboxReader<Db extends SqlReader = SqlReader> {
   async counts(): Promise<OutboxCounts> {
     const [counts] = await this.db.all<OutboxCounts>(
       `SELECT count(*) FILTER (WHERE state = 'queued') AS pending,
-        count(*) FILTER (WHERE state = 'review') AS review FROM outbox WHERE owner = ?`,
+        count(*) FILTER (WHERE state = 'review') AS review,
+        count(*) FILTER (WHERE state IN ('sent', 'seen')) AS accepted FROM outbox WHERE owner = ?`,
       [this.owner]
     );
-    return counts ?? { pending: 0, review: 0 };
+    return counts ?? { pending: 0, review: 0, accepted: 0 };
   }
 
   private async select(where: string, params: SqlValue[] = [], limit = -1): Promise<OutboxEntry[]> {

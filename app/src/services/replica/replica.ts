@@ -2,7 +2,7 @@ import { DAY_MS } from '@clinic-crm/core/time';
 
 import { emptyCopy, loadCopyState, NO_COPY, saveCopyState, type CopyState } from './copyState';
 import type { ReplicaDatabase } from './database';
-import { Outbox, OutboxReader, type OutboxCounts } from './outbox';
+import { Outbox, OutboxReader, type OutboxCounts, type OutboxEntry } from './outbox';
 import { layOverlay, liftOverlay } from './overlay';
 import type { SqlReader, SqlWriter } from './sql';
 
@@ -33,7 +33,9 @@ const ownerKey = ({ serverUrl, memberId }: CopyOwner) => `${serverUrl} ${memberI
 
 /** One member's copy of their clinic, and their outbox. */
 export class Replica {
-  counts: OutboxCounts = { pending: 0, review: 0 };
+  counts: OutboxCounts = { pending: 0, review: 0, accepted: 0 };
+  /** Read with each commit, so that sending never queues behind the screens' queries. */
+  nextToSend?: OutboxEntry;
   onCommit?: (change: ReplicaChange | undefined) => void;
   private isClosed = false;
 
@@ -70,15 +72,27 @@ export class Replica {
         const write: ReplicaWrite = { tx, outbox: new Outbox(tx, this.owner), state: this.state };
         const result = await work(write);
         if (write.state !== this.state) await saveCopyState(tx, write.state);
-        return { result, write, counts: await write.outbox.counts() };
+        const counts = await write.outbox.counts();
+        const next = counts.pending > 0 ? await write.outbox.nextToSend() : undefined;
+        return { result, write, counts, next };
       },
-      ({ write, counts }) => {
+      ({ write, counts, next }) => {
         this.state = write.state;
         this.counts = counts;
+        this.nextToSend = next;
         this.onCommit?.(write.change);
       }
     );
     return result;
+  }
+
+  /** For what a crash may safely lose. It is saved with the next write that changes the state. */
+  remember(state: Partial<CopyState>): Promise<void> {
+    // In its turn, so that a write under way cannot put the old values back.
+    return this.database.read(() => {
+      this.state = { ...this.state, ...state };
+      return Promise.resolve();
+    });
   }
 
   async scrubIfNeeded(): Promise<void> {

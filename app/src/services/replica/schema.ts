@@ -2,7 +2,7 @@
 export const SCHEMA_VERSION = 1;
 
 export const CONNECTION_SETTINGS = `
-  PRAGMA page_size = 16384;
+  PRAGMA page_size = 32768;
   PRAGMA cache_size = -65536;
   PRAGMA journal_mode = TRUNCATE;
   PRAGMA secure_delete = ON;

@@ -26,7 +26,7 @@ export interface EngineParts {
   newId: () => string;
 }
 
-export interface SyncStanding extends OutboxCounts {
+export interface SyncStanding extends Omit<OutboxCounts, 'accepted'> {
   /** Every lead has reached the device at least once. */
   hasLeads: boolean;
   isCurrent: boolean;
@@ -88,7 +88,8 @@ export class SyncEngine extends Emitter<EngineEvents> {
     const { hasLeads, lastSyncMs, clockOffsetMs } = this.replica.state;
     const { isCurrent, setback, progress } = this.loop;
     const lastSyncAt = lastSyncMs === null ? null : toInstant(lastSyncMs + clockOffsetMs);
-    return { ...this.replica.counts, hasLeads, isCurrent, setback, progress, lastSyncAt };
+    const { pending, review } = this.replica.counts;
+    return { pending, review, hasLeads, isCurrent, setback, progress, lastSyncAt };
   }
 
   /** The time on the server's clock, whatever the device's says. */

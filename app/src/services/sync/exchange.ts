@@ -1,4 +1,5 @@
 import { UNSENT_HEADER, type InteractionsPage, type LeadsPage } from '@clinic-crm/core/sync';
+import { MINUTE_MS } from '@clinic-crm/core/time';
 
 import type { OutboxEntry, ReviewCause } from '../replica/outbox';
 import { startOver, storeHistoryPage, storeLeadsPage } from '../replica/pages';
@@ -14,6 +15,7 @@ export type Setback = 'unreachable' | 'timeout' | 'server' | 'storage';
 
 /** A command that the server fails on this often, while pulls work, stops blocking the others. */
 const FAILURES_BEFORE_REVIEW = 5;
+const SAVE_SYNC_TIME_MS = 10 * MINUTE_MS;
 export const SERVER_FAILED = 'server_failed';
 
 /** Ends a round of syncing early. */
@@ -46,6 +48,7 @@ export class Exchange {
   /** Keys of the commands refused since the member was last told. */
   readonly refusedKeys: string[] = [];
   private nextPage?: Promise<Answer>;
+  private savedSyncMs = 0;
   private failing = { key: '', times: 0, hasPulledSince: false };
 
   constructor(private readonly parts: ExchangeParts) {}
@@ -53,8 +56,7 @@ export class Exchange {
   /** Sends the oldest command. `later`: the server cannot take it now, though it answers. */
   async sendNext(): Promise<'none' | 'settled' | 'later'> {
     const { replica } = this.parts;
-    if (replica.counts.pending === 0) return 'none';
-    const entry = await replica.read((_, outbox) => outbox.nextToSend());
+    const entry = replica.nextToSend;
     if (!entry) return 'none';
 
     const reply = await this.ask(requestFor(entry));
@@ -82,10 +84,16 @@ export class Exchange {
     nextPage?.catch(() => undefined);
     const lastSyncMs = deviceNow();
     const clockOffsetMs = Date.parse(page.serverTime) - lastSyncMs;
-    await replica.write(async write => {
-      await storeLeadsPage(write, page, memberId);
-      write.state = { ...write.state, clockOffsetMs, lastSyncMs };
-    });
+    const isUneventful = this.changesNothing(page, replica.state.leadsCursor);
+    if (isUneventful && Math.abs(lastSyncMs - this.savedSyncMs) < SAVE_SYNC_TIME_MS) {
+      await replica.remember({ clockOffsetMs, lastSyncMs });
+    } else {
+      await replica.write(async write => {
+        await storeLeadsPage(write, page, memberId);
+        write.state = { ...write.state, clockOffsetMs, lastSyncMs };
+      });
+      this.savedSyncMs = lastSyncMs;
+    }
     this.nextPage = nextPage;
     this.failing.hasPulledSince = true;
     const rows = page.leads.length + page.reminders.length + page.removed.length;
@@ -101,8 +109,15 @@ export class Exchange {
       })
     );
     if (!page) return 'restored';
-    await replica.write(write => storeHistoryPage(write, page));
+    if (!this.changesNothing(page, replica.state.historyCursor)) {
+      await replica.write(write => storeHistoryPage(write, page));
+    }
     return { more: page.more, rows: page.interactions.length, remaining: page.remaining };
+  }
+
+  /** Most pulls bring nothing, and are not worth a write to disk. */
+  private changesNothing(page: LeadsPage | InteractionsPage, cursor: string | null): boolean {
+    return page.cursor === cursor && this.parts.replica.counts.accepted === 0;
   }
 
   /** Null when the server does not know the cursor, and the copy has been emptied. */
