@@ -4,6 +4,8 @@ import type { Instant } from '@clinic-crm/core/model';
 import { IN_LIST, type SqlValue, type SqlWriter, type SqlReader } from './sql';
 import type { VisibleLead } from './visibleRows';
 
+const SEND_BATCH = 25;
+
 /**
  * `queued`: not yet accepted. `sent`: accepted, and still applied over the server's rows.
  * `seen`: the server's lead now includes it, and only its history entry is awaited.
@@ -85,10 +87,10 @@ export class OutboxReader<Db extends SqlReader = SqlReader> {
     return (await this.select('key = ?', [key]))[0];
   }
 
-  async nextToSend(): Promise<OutboxEntry | undefined> {
+  nextToSend(): Promise<OutboxEntry[]> {
     const isFree = `NOT EXISTS (SELECT 1 FROM outbox AS holder WHERE holder.leadId = outbox.leadId
       AND holder.holdsLead = 1 AND holder.owner = outbox.owner AND holder.position < outbox.position)`;
-    return (await this.select(`state = 'queued' AND ${isFree}`, [], 1))[0];
+    return this.select(`state = 'queued' AND ${isFree}`, [], SEND_BATCH);
   }
 
   async counts(): Promise<OutboxCounts> {
@@ -131,6 +133,12 @@ export class Outbox extends OutboxReader<SqlWriter> {
 
   remove({ position }: OutboxEntry): Promise<void> {
     return this.db.run('DELETE FROM outbox WHERE position = ?', [position]);
+  }
+
+  markSent(entries: OutboxEntry[]): Promise<void> {
+    return this.db.run(`UPDATE outbox SET state = 'sent' WHERE position ${IN_LIST}`, [
+      JSON.stringify(entries.map(({ position }) => position)),
+    ]);
   }
 
   /** For these leads, or else for all, the server's rows now include every sent command. */

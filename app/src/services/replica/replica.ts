@@ -35,9 +35,9 @@ const ownerKey = ({ serverUrl, memberId }: CopyOwner) => `${serverUrl} ${memberI
 export class Replica {
   counts: OutboxCounts = { pending: 0, review: 0, accepted: 0 };
   /** Read with each commit, so that sending never queues behind the screens' queries. */
-  nextToSend?: OutboxEntry;
+  nextToSend: OutboxEntry[] = [];
   onCommit?: (change: ReplicaChange | undefined) => void;
-  private isClosed = false;
+  isClosed = false;
 
   private constructor(
     private readonly database: ReplicaDatabase,
@@ -73,7 +73,7 @@ export class Replica {
         const result = await work(write);
         if (write.state !== this.state) await saveCopyState(tx, write.state);
         const counts = await write.outbox.counts();
-        const next = counts.pending > 0 ? await write.outbox.nextToSend() : undefined;
+        const next = counts.pending > 0 ? await write.outbox.nextToSend() : [];
         return { result, write, counts, next };
       },
       ({ write, counts, next }) => {

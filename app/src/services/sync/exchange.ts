@@ -34,6 +34,7 @@ export interface PageProgress {
   remaining: number;
 }
 
+type Refused = Extract<SyncReply, { kind: 'refused' }>;
 type Answer = Extract<SyncReply, { kind: 'accepted' | 'refused' }>;
 
 interface ExchangeParts {
@@ -53,23 +54,24 @@ export class Exchange {
 
   constructor(private readonly parts: ExchangeParts) {}
 
-  /** Sends the oldest command. `later`: the server cannot take it now, though it answers. */
-  async sendNext(): Promise<'none' | 'settled' | 'later'> {
+  /**
+   * Sends the oldest commands in turn, up to the first refusal. Those accepted are marked together:
+   * a crash before that only sends them again. `later`: the server answers, but cannot take one now.
+   */
+  async sendBatch(): Promise<'none' | 'settled' | 'later'> {
     const { replica } = this.parts;
-    const entry = replica.nextToSend;
-    if (!entry) return 'none';
-
-    const reply = await this.ask(requestFor(entry));
-    if (reply.kind === 'accepted') {
-      await replica.write(({ outbox }) => outbox.update({ ...entry, state: 'sent' }));
-      return 'settled';
+    const accepted: OutboxEntry[] = [];
+    try {
+      for (const entry of replica.nextToSend) {
+        if (replica.isClosed) break;
+        const reply = await this.ask(requestFor(entry));
+        if (reply.kind === 'refused') return await this.noteRefusal(entry, reply);
+        accepted.push(entry);
+      }
+      return accepted.length > 0 ? 'settled' : 'none';
+    } finally {
+      if (accepted.length > 0) await replica.write(({ outbox }) => outbox.markSent(accepted));
     }
-    const cause = this.finalCause(entry, reply);
-    if (!cause) return 'later';
-    if (await replica.write(write => setAside(write, entry, cause))) {
-      this.refusedKeys.push(entry.key);
-    }
-    return 'settled';
   }
 
   async pullLeads(): Promise<PageProgress | 'restored'> {
@@ -144,11 +146,16 @@ export class Exchange {
     return reply;
   }
 
+  private async noteRefusal(entry: OutboxEntry, reply: Refused): Promise<'settled' | 'later'> {
+    const cause = this.finalCause(entry, reply);
+    if (!cause) return 'later';
+    const isKept = await this.parts.replica.write(write => setAside(write, entry, cause));
+    if (isKept) this.refusedKeys.push(entry.key);
+    return 'settled';
+  }
+
   /** Why the command should leave the queue, or null if it is worth sending again. */
-  private finalCause(
-    { key }: OutboxEntry,
-    { status, answer }: Extract<SyncReply, { kind: 'refused' }>
-  ): ReviewCause | null {
+  private finalCause({ key }: OutboxEntry, { status, answer }: Refused): ReviewCause | null {
     if (status === 429 || status > 500) return null;
     if (answer && status < 500) return causeOf(answer);
     const { failing } = this;

@@ -42,6 +42,7 @@ export class SyncLoop {
 
   private running: Promise<void> | null = null;
   private isWanted = false;
+  private isRetryWanted = false;
   private isStopped = false;
   private isSendingPaused = false;
   private isRetryPlanned = false;
@@ -55,7 +56,7 @@ export class SyncLoop {
   wake({ retry = false } = {}): Promise<void> {
     if (this.isStopped) return Promise.resolve();
     this.isWanted = true;
-    if (retry) this.isSendingPaused = false;
+    this.isRetryWanted ||= retry;
     const done = new Promise<void>(resolve => this.waitingForRound.push(resolve));
     this.running ??= this.run();
     return done;
@@ -73,7 +74,9 @@ export class SyncLoop {
 
   private async run(): Promise<void> {
     while (this.isWanted && !this.isStopped) {
+      this.isSendingPaused &&= !this.isRetryWanted;
       this.isWanted = false;
+      this.isRetryWanted = false;
       const waiting = this.waitingForRound.splice(0);
       await this.round().catch((error: unknown) => this.noteFailure(error));
       this.announceRefusals();
@@ -101,7 +104,7 @@ export class SyncLoop {
 
   private async sendAll(): Promise<void> {
     while (!this.isStopped && !this.isSendingPaused) {
-      const result = await this.parts.exchange.sendNext();
+      const result = await this.parts.exchange.sendBatch();
       if (result === 'none') return;
       this.isSendingPaused = result === 'later';
       if (result === 'settled') this.setback = null;
