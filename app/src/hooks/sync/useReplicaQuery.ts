@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-qu
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 
 import type { OutboxReader, ReplicaChange, SqlReader } from '@/services/replica';
+import { keepUnchanged } from '@/utils/keepUnchanged';
 
 import { useSyncEngine } from './context';
 
@@ -36,6 +37,7 @@ export function useReplicaQuery<T>(
     enabled,
     subscribed: useIsInView(),
     staleTime: Infinity,
+    structuralSharing: keepUnchanged,
     structuralSharing: !isLarge,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
