@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { cardIn, columnOf, dragToTray } from '../support/board';
+import { cardIn, columnOf, countOf, dragToTray } from '../support/board';
 import { checkScreen, expect, signIn, test } from '../support/fixtures';
 import { addLead, choose, leadsOnServer, press, textbox, typeNewLead } from '../support/leads';
 import { logNote, pendingMarks, statusLine, typeNotes } from '../support/sync';
@@ -38,6 +38,35 @@ test('a move reaches a colleague at once, and each sees who has a lead open', as
   await expect(viewer).toBeVisible();
   await press(other, 'Back');
   await expect(viewer).toHaveCount(0);
+});
+
+test("a colleague's change makes its card glow, and moves nothing in view", async ({
+  page,
+  clinic,
+}) => {
+  const leads = [];
+  for (let number = 10; number < 24; number++) {
+    leads.push(await addLead(clinic.admin, { name: `Patient ${number}` }));
+  }
+  await signIn(page, clinic.admin);
+  const column = columnOf(page, 'New');
+  const card = cardIn(column, 'Patient 17');
+  await card.evaluate(node => node.scrollIntoView({ block: 'center' }));
+  const borderOf = () => card.evaluate(node => getComputedStyle(node.children[0]).borderTopColor);
+  const [place, resting] = [await card.boundingBox(), await borderOf()];
+
+  await addLead(clinic.admin, { name: 'Newcomer' });
+  await expect(countOf(page, 'New')).toHaveText('15');
+  await expect.poll(async () => (await card.boundingBox())?.y).toBeCloseTo(place.y, -1);
+
+  // A glow is brief, so the change is made again if a slow machine misses it.
+  const { id } = leads[7];
+  let version = 1;
+  await expect(async () => {
+    await clinic.admin.patch(`/leads/${id}`, { version, notes: `Change ${version++}` });
+    await expect.poll(borderOf, { timeout: 2000 }).not.toBe(resting);
+  }).toPass();
+  await expect.poll(borderOf).toBe(resting);
 });
 
 test.describe('with the service worker', () => {

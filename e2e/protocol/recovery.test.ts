@@ -1,8 +1,9 @@
 import { copyFileSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { DAY_MS, MINUTE_MS } from '@clinic-crm/core/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { DAY_MS, MINUTE_MS } from '@clinic-crm/core/time';
 
 import { openSession } from '../../server/src/accounts/sessions';
 import { addLead } from '../../server/src/testing/leadCalls';

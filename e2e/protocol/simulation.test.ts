@@ -1,5 +1,6 @@
-import { KEY_HEADER } from '@clinic-crm/core/sync';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+
+import { KEY_HEADER } from '@clinic-crm/core/sync';
 
 import { seededRandom } from '../../bench/generator/random';
 import { startTestServer, type TestServer } from '../../server/src/testing/testServer';

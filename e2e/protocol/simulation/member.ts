@@ -1,12 +1,12 @@
-import { STAGES } from '@clinic-crm/core/model';
-import { Refusal } from '@clinic-crm/core/problems';
-import { DAY_MS, shiftInstant } from '@clinic-crm/core/time';
 
 import type { VisibleLead } from '@/services/replica';
 import { chosenChanges, compareEdit } from '@/services/sync/review/comparison';
 import type { Decision } from '@/services/sync/review/decisions';
 import { repaired } from '@/services/sync/review/repairs';
 import type { ReviewCase } from '@/services/sync/review/reviewCase';
+import { STAGES } from '@clinic-crm/core/model';
+import { Refusal } from '@clinic-crm/core/problems';
+import { DAY_MS, shiftInstant } from '@clinic-crm/core/time';
 
 import type { Random } from '../../../bench/generator/random';
 import type { TestDevice } from '../support/testDevice';

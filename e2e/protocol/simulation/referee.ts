@@ -1,9 +1,9 @@
-import type { Lead } from '@clinic-crm/core/model';
-import { KEY_HEADER } from '@clinic-crm/core/sync';
 import { expect } from 'vitest';
 
 import type { OutboxEntry } from '@/services/replica';
 import type { SyncReply, SyncRequest } from '@/services/sync/transport';
+import type { Lead } from '@clinic-crm/core/model';
+import { KEY_HEADER } from '@clinic-crm/core/sync';
 
 import type { ClinicStore } from '../../../server/src/db/clinicStore';
 import { findLead } from '../../../server/src/leads/leadStore';

@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { DAY_MS } from '@clinic-crm/core/time';
 import { expect, vi } from 'vitest';
+
+import { DAY_MS } from '@clinic-crm/core/time';
 
 import { seededRandom } from '../../../bench/generator/random';
 import type { TestServer } from '../../../server/src/testing/testServer';

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEVICE_HEADER } from '@clinic-crm/core/sync';
 
 import { findLead, selectInteractions, selectLeads, selectReminders } from '@/services/replica';
 import { ReplicaDatabase } from '@/services/replica/database';
@@ -10,12 +9,13 @@ import { openNodeSqlite } from '@/services/sync/__tests__/support/nodeSqlite';
 import { SyncEngine } from '@/services/sync/engine';
 import { readReviewCase } from '@/services/sync/review/reviewCase';
 import type { SyncReply, SyncRequest } from '@/services/sync/transport';
+import { DEVICE_HEADER } from '@clinic-crm/core/sync';
 
 import type { TestServer } from '../../../server/src/testing/testServer';
 
 import { ManualClock } from './manualClock';
 
-export interface Login {
+interface Login {
   memberId: string;
   token: string;
 }

@@ -37,8 +37,7 @@ export function useReplicaQuery<T>(
     enabled,
     subscribed: useIsInView(),
     staleTime: Infinity,
-    structuralSharing: keepUnchanged,
-    structuralSharing: !isLarge,
+    structuralSharing: isLarge ? false : keepUnchanged,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

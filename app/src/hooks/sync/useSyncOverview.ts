@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { fetchDevices, signOutDevice } from '@/services/sync/deviceCalls';
 import { selectStanding } from '@/store/selectors/syncSelectors';
-import { reviewOpened } from '@/store/slices/syncSlice';
+import { reviewClosed, reviewOpened } from '@/store/slices/syncSlice';
 
 import { useAction } from '../forms/useAction';
 import { useStoreDispatch, useStoreSelector } from '../store';
@@ -34,6 +34,9 @@ export function useSyncOverview() {
   // A command that the server accepts changes no row until the pull, but leaves this list at once.
   const { refetch } = outbox;
   useEffect(() => void refetch(), [refetch, standing.pending]);
+
+  // iOS shows no sheet over another, so a review may have opened unseen and be blocking the rest.
+  useEffect(() => void dispatch(reviewClosed()), [dispatch]);
 
   const refresh = () => engine.syncNow().then(refreshDevices);
   const entries = outbox.data ?? [];

@@ -21,7 +21,9 @@ export async function openExpoSqlite(): Promise<SqlDriver> {
   return {
     all: async <Row>(sql: string, params?: SqlValue[]) =>
       (await execute<Row>(sql, params)).getAllAsync(),
-    run: async (sql, params) => void (await execute(sql, params)),
+    run: async (sql, params) => {
+      await execute(sql, params);
+    },
     script: sql => connection.execAsync(sql),
   };
 }

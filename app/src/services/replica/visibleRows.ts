@@ -8,7 +8,7 @@ export type VisibleLead = Lead & { anchor: string | null; pending: boolean };
 export type VisibleInteraction = Interaction & { pending: boolean };
 export type VisibleReminder = Reminder & { pending: boolean };
 
-export interface LeadRemoval {
+interface LeadRemoval {
   reason: Removal['reason'];
   into: string | null;
 }

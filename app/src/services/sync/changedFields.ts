@@ -6,9 +6,6 @@ export const PLAIN_FIELDS = ['name', 'phone', 'source', 'examIds', 'ownerId', 'n
 export const isSameValue = (one: unknown, other: unknown): boolean =>
   JSON.stringify(one) === JSON.stringify(other);
 
-export const pickFields = (changes: LeadChanges, keep: (field: string) => boolean): LeadChanges =>
-  Object.fromEntries(Object.entries(changes).filter(([field]) => keep(field)));
-
 export const asksForMove = ({ stage, scheduledAt, lossReason, undoMove }: LeadChanges): boolean =>
   Boolean(stage ?? scheduledAt ?? lossReason ?? undoMove);
 
@@ -19,5 +16,5 @@ export function changedFields(opened: Lead, changes: LeadChanges): LeadChanges {
       field => changes[field] === undefined || isSameValue(changes[field], opened[field])
     )
   );
-  return pickFields(changes, field => !unchanged.has(field));
+  return Object.fromEntries(Object.entries(changes).filter(([field]) => !unchanged.has(field)));
 }

@@ -28,6 +28,7 @@ export interface RunningSync {
 
 let database: Promise<ReplicaDatabase> | undefined;
 let current: AbortController | undefined;
+let lastTurn: Promise<unknown> = Promise.resolve();
 
 function openDatabase(): Promise<ReplicaDatabase> {
   database ??= openExpoSqlite()
@@ -39,6 +40,13 @@ function openDatabase(): Promise<ReplicaDatabase> {
   return database;
 }
 
+/** Opening and wiping each take several transactions, which must not interleave. */
+function withDatabase<T>(work: (opened: ReplicaDatabase) => Promise<T>): Promise<T> {
+  const result = lastTurn.then(openDatabase).then(work);
+  lastTurn = result.catch(() => undefined);
+  return result;
+}
+
 /** Opens the member's copy and keeps it in step, until `run` is aborted or the copy is wiped. */
 export async function startDeviceSync(
   account: SyncAccount,
@@ -46,17 +54,16 @@ export async function startDeviceSync(
 ): Promise<RunningSync | null> {
   current?.abort();
   current = run;
-  const isAborted = () => run.signal.aborted;
-  const opened = await openDatabase();
-  if (isAborted()) return null;
-  const engine = await SyncEngine.open({
-    database: opened,
-    member: account,
-    transport: httpTransport(createApiClient({ connection: () => account, newKey: randomUUID })),
-    clock: systemClock,
-    newId: randomUUID,
-  });
-  if (isAborted()) return null;
+  const engine = await withDatabase(opened =>
+    SyncEngine.open({
+      database: opened,
+      member: account,
+      transport: httpTransport(createApiClient({ connection: () => account, newKey: randomUUID })),
+      clock: systemClock,
+      newId: randomUUID,
+    })
+  );
+  if (run.signal.aborted) return null;
 
   const link = new LiveLink(engine, account);
   const stopWatching = watchDevice(engine, account.serverUrl);
@@ -79,7 +86,7 @@ export async function startDeviceSync(
 export async function wipeDeviceCopy(formerMember?: CopyOwner): Promise<void> {
   current?.abort();
   try {
-    await wipeCopy(await openDatabase(), formerMember);
+    await withDatabase(opened => wipeCopy(opened, formerMember));
   } catch (error) {
     // That tab shares the session, so it is refused and wipes the copy itself.
     if (!(error instanceof OpenInOtherTab)) throw error;

@@ -18,7 +18,7 @@ import { decide, type Decision } from './review/decisions';
 import { SyncLoop, type LoadProgress, type SyncClock } from './syncLoop';
 import type { SyncTransport } from './transport';
 
-export interface EngineParts {
+interface EngineParts {
   database: ReplicaDatabase;
   member: CopyOwner;
   transport: SyncTransport;
