@@ -20,17 +20,28 @@ export const formatTenths = (value: number, language: Language): string =>
 export const formatRate = (rate: number | null, language: Language): string =>
   rate === null ? NO_FIGURE : `${formatTenths(rate, language)}%`;
 
-/** "40 s", "18 min", "5.5 h" or, from two days on, "2.5 days". */
+export const DURATION_UNIT_MS = { s: 1000, min: MINUTE_MS, h: HOUR_MS, days: DAY_MS };
+export type DurationUnit = keyof typeof DURATION_UNIT_MS;
+
+/** Whole seconds or minutes, or tenths of hours or, from two days on, of days. */
+export function roundDuration(ms: number): { amount: number; unit: DurationUnit } {
+  for (const unit of ['s', 'min'] as const) {
+    const amount = Math.round(ms / DURATION_UNIT_MS[unit]);
+    if (amount < 60) return { amount, unit };
+  }
+  const unit = ms < 2 * DAY_MS ? 'h' : 'days';
+  return { amount: Number((ms / DURATION_UNIT_MS[unit]).toFixed(1)), unit };
+}
+
+export const durationUnitName = (unit: DurationUnit, language: Language): string =>
+  unit === 'days' ? NOTATION[language].days : unit;
+
+/** "40 s", "18 min", "5.5 h" or "2.5 days". */
 export function formatDuration(ms: number | null, language: Language): string {
   if (ms === null) return NO_FIGURE;
-  const seconds = Math.round(ms / 1000);
-  if (seconds < 60) return `${seconds} s`;
-  const minutes = Math.round(ms / MINUTE_MS);
-  if (minutes < 60) return `${minutes} min`;
-  const inUnits = (unitMs: number) => formatTenths(ms / unitMs, language).replace(/\D0$/, '');
-  return ms < 2 * DAY_MS
-    ? `${inUnits(HOUR_MS)} h`
-    : `${inUnits(DAY_MS)} ${NOTATION[language].days}`;
+  const { amount, unit } = roundDuration(ms);
+  const number = String(amount).replace('.', NOTATION[language].decimal);
+  return `${number} ${durationUnitName(unit, language)}`;
 }
 
 /** "8 Dec 2026 – 6 Jan 2027", naming a shared year once. */

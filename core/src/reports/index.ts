@@ -1,3 +1,4 @@
 export * from './columns';
 export * from './csvGuard';
 export * from './fileTypes';
+export * from './request';

@@ -86,6 +86,8 @@ export const routeCases = ({ lead, otherLead, ids }) => ({
   'POST /reminders': { access: 'member', body: { leadId: lead.id, dueAt: DUE_AT }, foreign: 404 },
   'PATCH /reminders/:id': { access: 'member', body: { status: 'done' } },
   'DELETE /reminders/:id': { access: 'member' },
+  'GET /reports': { access: 'member', query: { format: 'csv', examId: ids.exams } },
+  'GET /reports/count': { access: 'member', query: { examId: ids.exams } },
 
   'POST /invites': { access: 'admin', body: { name: 'Bia', email, role: 'staff' } },
   'GET /invites': { access: 'admin' },
@@ -101,6 +103,7 @@ export const routeCases = ({ lead, otherLead, ids }) => ({
   'POST /leads/:id/erase': { access: 'admin' },
   'POST /import': { access: 'admin', body: spreadsheet() },
   'GET /imports': { access: 'admin' },
+  'GET /reports/log': { access: 'admin' },
   'GET /clinic/whatsapp': { access: 'admin' },
   'PUT /clinic/whatsapp': {
     access: 'admin',

@@ -4,14 +4,20 @@ import type { ClinicStore } from '../db/clinicStore';
 import { defineRoute, idParams, type RouteGroup } from '../http/route';
 import { listOf, objectShape, TEXT } from '../http/shapes';
 import { findDuplicates } from '../leads/leadStore';
+import { logExport } from '../reports/exportLog';
 
 import { erasePatient } from './erasure';
 import { personalDataOf, personalDataShape } from './personalData';
 
 const clinicLeadParams = idParams.shape({ leadId: idField().required() });
 
-function exportPersonalData(store: ClinicStore, leadId: string) {
-  return store.write(tx => personalDataOf(tx, leadId, tx.now));
+/** `memberId` is null for the operator. */
+function exportPersonalData(store: ClinicStore, leadId: string, memberId: string | null) {
+  return store.write(async tx => {
+    const data = await personalDataOf(tx, leadId, tx.now);
+    await logExport(tx, { memberId, report: 'personal_data', format: 'json', rows: 1 });
+    return data;
+  });
 }
 
 /** A patient's rights outlast the clinic's subscription, so the operator has each route too. */
@@ -23,7 +29,7 @@ export const privacyRoutes: RouteGroup = services => [
     access: 'admin',
     params: idParams,
     answer: personalDataShape,
-    handle: ({ store, params }) => exportPersonalData(store, params.id),
+    handle: ({ store, params, caller }) => exportPersonalData(store, params.id, caller.memberId),
   }),
   defineRoute({
     method: 'POST',
@@ -55,7 +61,7 @@ export const privacyRoutes: RouteGroup = services => [
     access: 'operator',
     params: clinicLeadParams,
     answer: personalDataShape,
-    handle: ({ storeOf, params }) => exportPersonalData(storeOf(params.id), params.leadId),
+    handle: ({ storeOf, params }) => exportPersonalData(storeOf(params.id), params.leadId, null),
   }),
   defineRoute({
     method: 'POST',
