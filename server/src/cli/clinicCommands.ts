@@ -1,6 +1,5 @@
 import { isIPv6 } from 'node:net';
 
-
 import type { SingleUseLink } from '@clinic-crm/core/accounts';
 import { LANGUAGES, SUBSCRIPTION_STATUSES, type Clinic } from '@clinic-crm/core/model';
 import type { ErrorAnswer } from '@clinic-crm/core/sync';

@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+
+import manifest from '../../../package.json' with { type: 'json' };
+
+import { addClinicCommands } from './clinicCommands';
+import { addServeCommand } from './serve';
+import { addWhatsAppCommands } from './whatsappCommands';
+
+const program = new Command('clinic-crm')
+  .description(manifest.description)
+  .version(manifest.version);
+
+addServeCommand(program);
+addClinicCommands(program);
+addWhatsAppCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A refused connection to a name with several addresses is an AggregateError with no message.
+  const [cause] = error instanceof AggregateError ? (error.errors as unknown[]) : [error];
+  program.error(`clinic-crm: ${cause instanceof Error ? cause.message : String(cause)}`);
+}
