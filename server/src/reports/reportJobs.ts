@@ -39,7 +39,7 @@ const WRITERS: Record<FileFormat, ReportWriter> = {
 };
 
 /** Nothing is sent until the file is whole, so a failure midway reaches the client as an error. */
-export async function spool(pieces: AsyncIterable<string | Uint8Array>): Promise<FileHandle> {
+async function spool(pieces: AsyncIterable<string | Uint8Array>): Promise<FileHandle> {
   const file = await openScratchFile();
   try {
     for await (const piece of pieces) await file.appendFile(piece);

@@ -31,11 +31,12 @@ interface PeriodPickerProps {
   /** Offers "All time" when given. */
   onAllTime?: () => void;
   today: Day;
+  showLabel?: boolean;
 }
 
 type PeriodOption = PeriodChoice['preset'] | 'all';
 
-export function PeriodPicker({ value, onChange, onAllTime, today }: PeriodPickerProps) {
+export function PeriodPicker({ value, onChange, onAllTime, today, showLabel }: PeriodPickerProps) {
   const { t, language } = useWords();
   const [isEditing, setIsEditing] = useState(false);
   const period = periodOf(value ?? { preset: 30 }, today);
@@ -54,6 +55,7 @@ export function PeriodPicker({ value, onChange, onAllTime, today }: PeriodPicker
     <View>
       <SegmentedControl<PeriodOption>
         label={t('dashboard.period')}
+        showLabel={showLabel}
         options={[
           ...PERIOD_PRESETS.map(days => ({ value: days, label: t('dashboard.days', { days }) })),
           ...(onAllTime ? [{ value: 'all' as const, label: t('dashboard.allTime') }] : []),

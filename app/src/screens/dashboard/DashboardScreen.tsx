@@ -22,8 +22,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
 
   const open = (segment: Segment) =>
     navigation.navigate('DrillDown', { ...toFigureParams(scope), segment });
-  const openExport = () =>
-    navigation.navigate('Export', { ...toFigureParams(dashboard.exportScope), report: 'summary' });
+  const openExport = () => navigation.navigate('Export', toFigureParams(dashboard.exportScope));
 
   return (
     <ScreenFrame

@@ -66,8 +66,7 @@ function FigureLeads({ segment, scope, navigation }: FigureLeadsProps) {
   const drillDown = useDrillDown(segment, scope);
   const { ids, related } = drillDown;
 
-  const openExport = () =>
-    navigation.navigate('Export', { ...toFigureParams(scope), report: 'leads', segment });
+  const openExport = () => navigation.navigate('Export', { ...toFigureParams(scope), segment });
   const header = (
     <>
       <AppText tone="muted">{drillDown.explanation}</AppText>

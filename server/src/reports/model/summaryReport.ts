@@ -118,7 +118,9 @@ const lossReasons: SectionMaker = (summary, language, names) => {
     columns: [
       column(COLUMN_TITLES[language].lossReason, 'text'),
       column(term.leads),
-      ...lostFrom.map(stage => column(names.lostFrom(stage))),
+      ...lostFrom.map(stage =>
+        column(stage ? `${term.lostFrom}: ${names.lostFrom(stage)}` : names.lostFrom(stage))
+      ),
     ],
     rows: summary.lossReasons.map(({ reason, count, from }) => [
       names.reason(reason),

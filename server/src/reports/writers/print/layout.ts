@@ -30,7 +30,7 @@ svg{display:block}
 .page{position:relative;height:${height - 3}pt;padding:${MARGIN - 5}pt ${MARGIN}pt 0}
 .page+.page{page-break-before:always;break-before:page}
 .banner{padding:${BANNER_PADDING}pt;border-radius:12pt;color:${INK.paper};background:${INK.text} linear-gradient(110deg,${INK.banner.join(',')})}
-footer{position:absolute;left:${MARGIN}pt;right:${MARGIN}pt;bottom:${MARGIN - 12}pt;display:flex;justify-content:space-between;align-items:flex-end;font-size:7pt;color:${INK.muted}}
+footer{position:absolute;left:${MARGIN}pt;right:${MARGIN}pt;bottom:${MARGIN - 12}pt;display:flex;justify-content:space-between;align-items:flex-end;font-size:7pt;line-height:9.75pt;color:${INK.muted}}
 .cards{position:relative}
 .card{position:absolute;padding:${CARD_PADDING - 0.75}pt;border:.75pt solid ${INK.rule};border-radius:9pt}
 table{table-layout:fixed;border-spacing:0}

@@ -20,7 +20,8 @@ function fitColumns(columns: Column[], rows: string[][], room: number, scale: Ta
       (most, row) => Math.max(most, cellWidth(row[index]?.slice(0, 200) ?? '', scale)),
       0
     );
-    const least = titleWidth(title, scale);
+    // A title takes two lines at most.
+    const least = Math.max(titleWidth(title, scale), cellWidth(title, scale, true) * 0.7);
     if (kind !== 'text' && kind !== 'prose') {
       return { least: Math.max(least, content), wanted: 0 };
     }

@@ -13,7 +13,7 @@ import { addTable, CELL_PADDING, cellWidth, titleWidth, type TableColumn } from 
 
 const SECTION_GAP = 18;
 /** In points. */
-const WIDTH = { name: 128, leastNumber: 46, leastBar: 40, definedTerm: 110 };
+const WIDTH = { name: 128, leastNumber: 46, leastBar: 40, definedTerm: 120 };
 /** The trend's figures run down this many short tables, side by side. */
 const TREND_FOLDS = 3;
 
@@ -87,21 +87,27 @@ function addTrend(pages: Pages, section: Section, chart: SeriesChart, language: 
   const length = Math.ceil(rows.length / TREND_FOLDS);
   const folds = Array.from({ length: Math.ceil(rows.length / length) }, (_, fold) => fold);
   const least = section.columns.map(({ title, kind }) =>
-    kind === 'day' ? cellWidth('00/00/0000', 'dense') : titleWidth(title, 'dense')
+    Math.max(
+      titleWidth(title, 'dense'),
+      cellWidth(kind === 'day' ? '00/00/0000' : '000.000', 'dense')
+    )
   );
-  const spare = width / folds.length - least.reduce((sum, each) => sum + each, 0);
-  const columns = section.columns.map(({ title }, index) => ({
-    title,
-    width: (least[index] ?? 0) + spare / least.length,
-    alignsRight: true,
-  }));
+  const foldWidth = least.reduce((sum, each) => sum + each, 0);
+  const spare = width - folds.length * foldWidth;
+  // The spare room goes before each date, which sets the folds apart.
+  const columnsOf = (fold: number) =>
+    section.columns.map(({ title }, index) => ({
+      title,
+      width: (least[index] ?? 0) + (index === 0 && fold > 0 ? spare / (folds.length - 1) : 0),
+      alignsRight: true,
+    }));
   addTable(
     pages,
     Array.from({ length }, (_, line) => ({
-      cells: folds.flatMap(fold => rows[fold * length + line] ?? columns.map(() => '')),
+      cells: folds.flatMap(fold => rows[fold * length + line] ?? least.map(() => '')),
     })),
     {
-      columns: folds.flatMap(() => columns),
+      columns: folds.flatMap(columnsOf),
       scale: 'dense',
       laterHeading: laterHeadingOf(section.title, width, language),
     }
@@ -133,9 +139,9 @@ export function addSummary(pages: Pages, { cover, sections, definitions }: Summa
     {
       columns: [
         { title: words.figure, width: WIDTH.definedTerm },
-        { title: '', width: pages.width - WIDTH.definedTerm },
+        { title: words.definition, width: pages.width - WIDTH.definedTerm },
       ],
-      scale: 'dense',
+      scale: 'roomy',
       heading: stack([titleBlock(words.definitions, pages.width), gap(6)]),
       laterHeading: laterHeadingOf(words.definitions, pages.width, cover.language),
     }

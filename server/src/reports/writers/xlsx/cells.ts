@@ -68,7 +68,7 @@ export function rowWriter(
   };
 }
 
-const WIDTH = { day: 12, moment: 17, number: 13, longestText: 40, longestProse: 64, padding: 2 };
+const WIDTH = { day: 12, moment: 17, number: 13, longestText: 34, longestProse: 56, padding: 2 };
 
 /** Widths in characters that fit the header and these rows. Longer text wraps. */
 export function fittedWidths(columns: Column[], rows: Row[], headerRoom: number): number[] {

@@ -16,7 +16,7 @@ interface TablePlace {
 
 const AXIS = { category: 1, value: 2 };
 /** In cells of the default size. */
-const CHART_SIZE = { columns: 10, leastRows: 18, rowsPerBar: 1.4 };
+const CHART_SIZE = { columns: 8, leastRows: 16, rowsPerBar: 1.4 };
 
 const fill = (color: string) => `<a:solidFill><a:srgbClr val="${rgb(color)}"/></a:solidFill>`;
 const line = (color: string) => `<a:ln w="9525">${fill(color)}</a:ln>`;

@@ -22,12 +22,21 @@ export interface Sheet {
 
 const HEADER_HEIGHT = 24;
 /** Characters beside a title for the filter's button, or just for air. */
-const HEADER_ROOM = { filter: 5, plain: 3 };
+const HEADER_ROOM = { filter: 4, plain: 3 };
 /** A section's sheet starts with its title, its note and the period. */
 const SECTION_HEADER_ROW = 4;
+const ABOUT_WIDTHS = [24, 72];
 const TEXT_COLUMN: Column = { title: '', kind: 'text' };
 
 const sheetName = (title: string) => title.replace(/[[\]:*?/\\']/g, ' ').slice(0, 31);
+
+/** In points. Merged cells never grow with their text, and others do not in every viewer. */
+function fittedHeight(row: Row, widths: number[]): number {
+  const lines = row.map((cell, index) =>
+    typeof cell === 'string' ? Math.ceil(cell.length / (widths[index] ?? 1)) : 1
+  );
+  return Math.max(1, ...lines) * 13 + 4;
+}
 
 function sheetStart(widths: number[], options: { frozenRows?: number; gridLines: boolean }) {
   const { frozenRows, gridLines } = options;
@@ -98,9 +107,9 @@ export function aboutSheet(cover: Cover, definitions: Fact[], strings: SharedStr
   return {
     name: words.about,
     xml: [
-      sheetStart([24, 72], { gridLines: false }),
+      sheetStart(ABOUT_WIDTHS, { gridLines: false }),
       rowWriter([TEXT_COLUMN], strings, () => 'title')([words.about], 1, 30),
-      ...rows.map((row, index) => writeRow(row, index + 2)),
+      ...rows.map((row, index) => writeRow(row, index + 2, fittedHeight(row, ABOUT_WIDTHS))),
       `</sheetData>${printSetUp(cover, 'portrait')}</worksheet>`,
     ],
   };
@@ -116,7 +125,7 @@ export function sectionSheet(section: Section, cover: Cover, strings: SharedStri
   const name = sheetName(title);
   const isHeatmap = chart?.kind === 'heatmap';
   const widths = fittedWidths(columns, rows, HEADER_ROOM.plain).map((width, index) => {
-    if (index === 0) return Math.max(width, 22);
+    if (index === 0) return Math.max(width, 26);
     return isHeatmap ? 7 : width;
   });
   const lastColumn = columnLetters(columns.length - 1);
@@ -124,10 +133,9 @@ export function sectionSheet(section: Section, cover: Cover, strings: SharedStri
   const isPlotted = (chart?.kind === 'columns' || chart?.kind === 'bars') && rows.length > 0;
 
   const writeNote = rowWriter([TEXT_COLUMN], strings, () => 'note');
-  // A merged cell does not grow with its text.
   const tableWidth = widths.reduce((sum, width) => sum + width, 0);
   const noteRow = (text: string, rowNumber: number) =>
-    writeNote([text], rowNumber, Math.ceil(text.length / tableWidth) * 13.5 + 6);
+    writeNote([text], rowNumber, fittedHeight([text], [tableWidth]));
   const writeHeader = rowWriter(columns, strings, ({ kind }) =>
     isLeftAligned(kind) ? 'header' : 'numberHeader'
   );
@@ -146,7 +154,8 @@ export function sectionSheet(section: Section, cover: Cover, strings: SharedStri
       ...rows.map((row, index) =>
         writeRow(
           row.map(cell => cell ?? NO_FIGURE),
-          firstRow + index
+          firstRow + index,
+          fittedHeight(row, widths)
         )
       ),
       '</sheetData><mergeCells count="2">',

@@ -54,7 +54,7 @@ export const numberFormatOf = (kind: CellKind, language: Language): string =>
   xmlText(cellStyles(language)[kind].format ?? 'General');
 
 const font = (size: number, color: string, bold = false) =>
-  `<font>${bold ? '<b/>' : ''}<sz val="${size}"/><color rgb="FF${rgb(color)}"/><name val="Calibri"/><family val="2"/></font>`;
+  `<font>${bold ? '<b/>' : ''}<sz val="${size}"/><color rgb="FF${rgb(color)}"/><name val="Arial"/><family val="2"/></font>`;
 
 const list = (tag: string, items: string[]) =>
   `<${tag} count="${items.length}">${items.join('')}</${tag}>`;
@@ -80,11 +80,11 @@ export function stylesXml(language: Language): string {
       )
     ),
     list('fonts', [
-      font(11, INK.text),
-      font(11, INK.paper, true),
-      font(16, INK.text, true),
-      font(10, INK.muted),
-      font(11, INK.muted, true),
+      font(10, INK.text),
+      font(10, INK.paper, true),
+      font(15, INK.text, true),
+      font(9, INK.muted),
+      font(10, INK.muted, true),
     ]),
     list('fills', [
       '<fill><patternFill patternType="none"/></fill>',
