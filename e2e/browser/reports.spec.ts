@@ -1,7 +1,7 @@
 import { DAY_MS, toInstant } from '@clinic-crm/core/time';
 
-import { addLead } from '../../server/src/testing/leadCalls';
 import { importFile } from '../../server/src/imports/__tests__/support';
+import { addLead } from '../../server/src/testing/leadCalls';
 import { button, heading } from '../support/controls';
 import { cardOf } from '../support/dashboard';
 import { choose, exportFile } from '../support/exports';

@@ -31,7 +31,7 @@ export function readCsv(bytes: Buffer): SheetRow[] {
   Papa.parse<string[]>(lines, {
     delimiter: separatorOf(lines.slice(0, HEADING_CHARACTERS)),
     newline: '\n',
-    transform: unguardCsvText,
+    transform: cell => unguardCsvText(cell.replace(/\r$/, '')),
     step: ({ data, errors }, parser) => {
       if (++line > MAX_LINES) throw new Refusal(413, 'file_too_many_rows');
       // An open quote swallows the rows after it, which would then be lost without a word.

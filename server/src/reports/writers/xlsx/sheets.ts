@@ -25,6 +25,8 @@ const HEADER_HEIGHT = 24;
 const HEADER_ROOM = { filter: 4, plain: 3 };
 /** A section's sheet starts with its title, its note and the period. */
 const SECTION_HEADER_ROW = 4;
+/** A longer section is printed upright, to keep it on the page of its chart. */
+const MOST_LANDSCAPE_ROWS = 24;
 const ABOUT_WIDTHS = [24, 72];
 const TEXT_COLUMN: Column = { title: '', kind: 'text' };
 
@@ -161,7 +163,7 @@ export function sectionSheet(section: Section, cover: Cover, strings: SharedStri
       '</sheetData><mergeCells count="2">',
       `<mergeCell ref="A2:${lastColumn}2"/><mergeCell ref="A3:${lastColumn}3"/></mergeCells>`,
       isHeatmap ? colorScale(`B${firstRow}:${lastColumn}${SECTION_HEADER_ROW + rows.length}`) : '',
-      printSetUp(cover, 'landscape'),
+      printSetUp(cover, rows.length > MOST_LANDSCAPE_ROWS ? 'portrait' : 'landscape'),
       isPlotted ? '<drawing r:id="rId1"/></worksheet>' : '</worksheet>',
     ],
     drawing: isPlotted
