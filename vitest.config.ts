@@ -8,7 +8,10 @@ const sampleSuites = process.env.SAMPLES_DIR ? [] : ['**/*.samples.test.ts'];
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
   test: {
-    include: ['{core,server,bench}/**/__tests__/**/*.test.ts', 'e2e/{protocol,release}/**/*.test.ts'],
+    include: [
+      '{core,server,bench}/**/__tests__/**/*.test.ts',
+      'e2e/{protocol,release}/**/*.test.ts',
+    ],
     exclude: [...configDefaults.exclude, ...sampleSuites],
     globalSetup: 'server/src/testing/globalSetup.ts',
     testTimeout: 60_000,
