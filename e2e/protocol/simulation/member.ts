@@ -1,4 +1,3 @@
-
 import type { VisibleLead } from '@/services/replica';
 import { chosenChanges, compareEdit } from '@/services/sync/review/comparison';
 import type { Decision } from '@/services/sync/review/decisions';

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-
 import { findLead, selectInteractions, selectLeads, selectReminders } from '@/services/replica';
 import { ReplicaDatabase } from '@/services/replica/database';
 import { wipeCopy } from '@/services/replica/replica';
