@@ -3,6 +3,7 @@ import { Command } from 'commander';
 
 import manifest from '../../../package.json' with { type: 'json' };
 
+import { addBackupCommands } from './backupCommands';
 import { addClinicCommands } from './clinicCommands';
 import { addServeCommand } from './serve';
 import { addWhatsAppCommands } from './whatsappCommands';
@@ -12,6 +13,7 @@ const program = new Command('clinic-crm')
   .version(manifest.version);
 
 addServeCommand(program);
+addBackupCommands(program);
 addClinicCommands(program);
 addWhatsAppCommands(program);
 
