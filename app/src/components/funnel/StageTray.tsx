@@ -31,10 +31,11 @@ export function StageTray({ drag }: { drag: DragController }) {
             ref={slot => void slots.current.set(stage, slot)}
             style={[styles.slot, isWide && styles.slotInRow, stage === over && styles.target]}
           >
-            {stage !== over && <Dot color={palette.stage[stage]} />}
+            <Dot color={stage === over ? palette.onButton : palette.stage[stage]} />
             <AppText
               variant="label"
               tone={stage === over ? 'onButton' : 'text'}
+              center
               maxFontSizeMultiplier={1.3}
               style={styles.name}
             >
@@ -64,12 +65,11 @@ const useStyles = themedStyles(palette => ({
   slot: {
     flexGrow: 1,
     flexBasis: '30%',
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
     minHeight: 56,
-    paddingHorizontal: 2,
+    padding: 2,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: palette.border,
@@ -77,5 +77,5 @@ const useStyles = themedStyles(palette => ({
   },
   slotInRow: { flexBasis: '15%' },
   target: { backgroundColor: palette.button, borderColor: palette.button },
-  name: { flexShrink: 1, fontSize: 13, lineHeight: 16 },
+  name: { fontSize: 13, lineHeight: 16 },
 }));

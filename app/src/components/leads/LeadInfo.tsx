@@ -21,6 +21,7 @@ export function LeadInfo({ record, detail }: { record: LeadRecord; detail: LeadD
   const { lead, reminders } = record;
   const moment = (at: Instant | null) => at && formatMoment(at, clinic.timeZone, language);
   const facts = [
+    [t('leads.name'), lead.name],
     [t('leads.phone'), formatPhone(lead.phone) || t('leads.noPhone')],
     [t('leads.source'), terms.source[lead.source]],
     [t('leads.exams'), lead.examIds.map(examName).filter(Boolean).join('\n')],

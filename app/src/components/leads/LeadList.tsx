@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { FailureMessage, listContent, SkeletonList, usePullToRefresh } from '@/c
 import { useLeadsById } from '@/hooks/leads/useLeadsById';
 import type { LeadPages } from '@/hooks/leads/useLeadSearch';
 import { useSyncEngine } from '@/hooks/sync';
+import type { VisibleLead } from '@/services/replica';
 import type { LeadSearch } from '@/services/replica/leadQueries';
 import { space } from '@/theme';
 
@@ -18,6 +19,12 @@ interface ListParts {
   dated?: LeadSearch['sort'];
 }
 
+type ItemProps = Pick<ListParts, 'onOpen' | 'dated'> & { lead: VisibleLead };
+
+const Item = memo(function Item({ lead, dated, onOpen }: ItemProps) {
+  return <LeadRow lead={lead} dated={dated} onPress={() => onOpen(lead.id)} />;
+});
+
 /** A windowed list that reads more leads as it is scrolled. */
 export function PagedLeadList(props: ListParts & { pages: LeadPages }) {
   const { pages, onOpen, header, empty, dated } = props;
@@ -28,9 +35,7 @@ export function PagedLeadList(props: ListParts & { pages: LeadPages }) {
     <FlatList
       data={pages.leads}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <LeadRow lead={item} dated={dated} onPress={() => onOpen(item.id)} />
-      )}
+      renderItem={({ item }) => <Item lead={item} dated={dated} onOpen={onOpen} />}
       ListHeaderComponent={header}
       ListEmptyComponent={pages.leads ? empty : whileUnread}
       initialNumToRender={8}

@@ -12,21 +12,29 @@ export interface LeadPages {
   loadMore: () => void;
 }
 
+interface LeadResults extends LeadPages {
+  total: number | undefined;
+  /** Names the search that these leads answer, which trails the typing by one read. */
+  answered: string | undefined;
+}
+
 /** The leads that match, newest first unless told otherwise, read a page at a time. */
 export function useLeadSearch(
   text: string,
   { stage = null, sort = 'created' }: Partial<Omit<LeadSearch, 'text'>> = {}
-): LeadPages & { total: number | undefined } {
+): LeadResults {
   const search = { text, stage, sort };
-  const { limit, growPast } = useGrowingLimit(JSON.stringify(search));
+  const asked = JSON.stringify(search);
+  const { limit, growPast } = useGrowingLimit(asked);
   const { data, isError, refetch } = useReplicaQuery(
     ['leadSearch', search, limit],
-    db => searchLeads(db, search, limit),
+    async db => ({ ...(await searchLeads(db, search, limit)), answered: asked }),
     { keepPrevious: true }
   );
   return {
     leads: data?.leads,
     total: data?.total,
+    answered: data?.answered,
     failed: isError,
     retry: refetch,
     loadMore: () => growPast(data?.leads.length ?? 0),

@@ -8,7 +8,7 @@ export const remindersStrings = {
   emptyTitle: ['No open reminders', 'Nenhum lembrete em aberto'],
   emptyMessage: [
     'Your follow-ups and appointments appear here. To add one, open a lead and choose Add reminder.',
-    'Seus retornos e agendamentos aparecem aqui. Para criar um, abra um lead e toque em Adicionar lembrete.',
+    'Seus retornos e agendamentos aparecem aqui. Para adicionar um, abra um lead e toque em Criar lembrete.',
   ],
   openLeads: ['Go to leads', 'Ver leads'],
   appointmentAt: ['Booked for {{moment}}', 'Marcado para {{moment}}'],

@@ -1,5 +1,5 @@
 import { STAGES, type Stage } from '@clinic-crm/core/model';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import {
@@ -29,7 +29,11 @@ export function LeadsScreen({ route, navigation }: ScreenProps<'Leads'>) {
   const [text, setText] = useState('');
   const [stage, setStage] = useState<Stage | null>(null);
   const [sort, setSort] = useState<Sort>('created');
-  const { total, ...pages } = useLeadSearch(text, { stage, sort });
+  const { total, answered, ...pages } = useLeadSearch(text, { stage, sort });
+  const open = useCallback(
+    (leadId: string) => navigation.navigate('LeadDetail', { leadId }),
+    [navigation]
+  );
 
   const searchField = useRef<TextInput>(null);
   const focus = route.params?.focus;
@@ -79,11 +83,11 @@ export function LeadsScreen({ route, navigation }: ScreenProps<'Leads'>) {
       </View>
       <PagedLeadList
         // Other results start from their top.
-        key={JSON.stringify([text, stage, sort])}
+        key={answered}
         pages={pages}
         dated={sort}
         empty={text === '' && stage === null ? <NoLeadsYet /> : noMatches}
-        onOpen={leadId => navigation.navigate('LeadDetail', { leadId })}
+        onOpen={open}
       />
     </ScreenFrame>
   );

@@ -43,13 +43,22 @@ function matchesNumber(typed: string): Condition {
   return joined('OR', [...phones, contains('searchName', typed)]);
 }
 
+/** An iPhone's keyboard curls apostrophes, so D'Ávila is stored and searched for in both ways. */
+function matchesWord(word: string): Condition {
+  const spellings = new Set(["'", '’'].map(mark => word.replace(/['’]/g, mark)));
+  return joined(
+    'OR',
+    [...spellings].map(spelling => contains('searchName', spelling))
+  );
+}
+
 /** Every word is somewhere in the name, and whatever looks like a number is part of the phone. */
 function matchesText(text: string): Condition[] {
   const words = foldText(text).split(' ');
   const isNumeric = (word: string) => /^[\d+().\-\u2010-\u2015]*$/.test(word);
   const number = words.filter(isNumeric).join(' ');
   return [
-    ...words.filter(word => !isNumeric(word)).map(word => contains('searchName', word)),
+    ...words.filter(word => !isNumeric(word)).map(matchesWord),
     ...(digitsOf(number) === '' ? [] : [matchesNumber(number)]),
   ];
 }
