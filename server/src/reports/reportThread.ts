@@ -12,8 +12,8 @@ const ENTRY = import.meta.url.endsWith('.ts') ? 'workerFromSource.mjs' : 'report
 const startWorker = () =>
   new Worker(new URL(ENTRY, import.meta.url), {
     execArgv: [],
-    // Rows live for one page, so a small young generation is enough, and keeps the process lean.
-    resourceLimits: { maxYoungGenerationSizeMb: 24 },
+    // Rows live for one page. Under these limits V8 collects them before it grows the heap.
+    resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 768 },
   });
 
 function resultOf(reply: JobReply): JobResult {

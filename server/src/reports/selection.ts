@@ -15,9 +15,9 @@ import { LRUCache } from 'lru-cache';
 import type { ClinicReader } from '../db/clinicStore';
 import { leadsWithIds, toInteraction, toLead } from '../leads/leadStore';
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
 /** A lead's interactions lie close in time, so a few leads serve many pages. */
-const LEADS_REMEMBERED = 20_000;
+const LEADS_REMEMBERED = 5000;
 
 /** The rows of a list, oldest first, counted before any is read. */
 export interface Selection<T> {

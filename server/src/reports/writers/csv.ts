@@ -37,10 +37,15 @@ function linesWriter(columns: Column[], language: Language): (rows: Row[]) => st
     const amount = kind === 'rate' ? value.toFixed(1) : String(roundDuration(value).amount);
     return amount.replace('.', decimalMark);
   };
-  // A lone empty cell is quoted, since readers skip blank lines.
-  const line = (row: Row) =>
-    columns.map((column, index) => cellText(row[index], column)).join(separator) || '""';
-  return rows => rows.map(row => `${line(row)}\r\n`).join('');
+  const line = (row: Row): string => {
+    let text = '';
+    columns.forEach((column, index) => {
+      text += (index === 0 ? '' : separator) + cellText(row[index], column);
+    });
+    // A lone empty cell is quoted, since readers skip blank lines.
+    return `${text || '""'}\r\n`;
+  };
+  return rows => rows.map(line).join('');
 }
 
 function unitOf({ kind, value }: Figure, language: Language): string {

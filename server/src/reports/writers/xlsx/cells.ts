@@ -84,3 +84,29 @@ export function fittedWidths(columns: Column[], rows: Row[], headerRoom: number)
     return Math.max(header, Math.min(longest + WIDTH.padding, limit));
   });
 }
+
+/** In points. No spreadsheet takes a taller row. */
+const HEIGHT = { line: 13, padding: 4, tallest: 409 };
+
+function lineCount(text: string, width: number): number {
+  // Lines end between words, so a wrapped one is never quite full.
+  const linesOf = ({ length }: string) => (length <= width ? 1 : Math.ceil(length / (width * 0.9)));
+  if (!text.includes('\n')) return linesOf(text);
+  return text.split('\n').reduce((sum, line) => sum + linesOf(line), 0);
+}
+
+/** Merged cells never grow with their text, and others do not in every viewer. */
+export function fittedHeight(row: Row, widths: number[]): number {
+  const lines = row.reduce<number>(
+    (most, cell, index) =>
+      typeof cell === 'string' ? Math.max(most, lineCount(cell, widths[index] ?? 1)) : most,
+    1
+  );
+  return Math.min(lines * HEIGHT.line + HEIGHT.padding, HEIGHT.tallest);
+}
+
+/** The same, but nothing for a row of one line. */
+export function wrappedHeight(row: Row, widths: number[]): number | undefined {
+  const height = fittedHeight(row, widths);
+  return height > HEIGHT.line + HEIGHT.padding ? height : undefined;
+}

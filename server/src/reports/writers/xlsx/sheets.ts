@@ -2,10 +2,10 @@ import { NO_FIGURE } from '@clinic-crm/core/dashboard';
 import type { Orientation } from '@clinic-crm/core/reports';
 
 import { INK } from '../../model/inks';
-import type { Column, Cover, Fact, ListReport, Row, Section } from '../../model/report';
+import type { Column, Cover, Fact, ListReport, Section } from '../../model/report';
 import { FILE_WORDS } from '../../model/words';
 
-import { fittedWidths, isLeftAligned, rowWriter } from './cells';
+import { fittedHeight, fittedWidths, isLeftAligned, rowWriter, wrappedHeight } from './cells';
 import { chartXml, drawingXml } from './chart';
 import type { SharedStrings } from './sharedStrings';
 import { columnLetters, NAMESPACE, rgb, XML_DECLARATION, xmlText } from './xml';
@@ -31,14 +31,6 @@ const ABOUT_WIDTHS = [24, 72];
 const TEXT_COLUMN: Column = { title: '', kind: 'text' };
 
 const sheetName = (title: string) => title.replace(/[[\]:*?/\\']/g, ' ').slice(0, 31);
-
-/** In points. Merged cells never grow with their text, and others do not in every viewer. */
-function fittedHeight(row: Row, widths: number[]): number {
-  const lines = row.map((cell, index) =>
-    typeof cell === 'string' ? Math.ceil(cell.length / (widths[index] ?? 1)) : 1
-  );
-  return Math.max(1, ...lines) * 13 + 4;
-}
 
 function sheetStart(widths: number[], options: { frozenRows?: number; gridLines: boolean }) {
   const { frozenRows, gridLines } = options;
@@ -73,22 +65,24 @@ export function listSheet(report: ListReport, strings: SharedStrings): Sheet {
   const { cover, columns, rowCount } = report;
   const filtered = { lastColumn: columnLetters(columns.length - 1), lastRow: rowCount + 1 };
   const titles = columns.map(column => column.title);
-  const start = (sample: Row[]) =>
-    sheetStart(fittedWidths(columns, sample, HEADER_ROOM.filter), {
-      frozenRows: 1,
-      gridLines: true,
-    }) + rowWriter(columns, strings, () => 'header')(titles, 1, HEADER_HEIGHT);
+  const start = (widths: number[]) =>
+    sheetStart(widths, { frozenRows: 1, gridLines: true }) +
+    rowWriter(columns, strings, () => 'header')(titles, 1, HEADER_HEIGHT);
 
   async function* xml() {
     const writeRow = rowWriter(columns, strings);
+    let widths: number[] = [];
     let rowNumber = 1;
     for await (const rows of report.batches) {
       // Widths come before the rows, so they are fitted to the first batch.
-      if (rowNumber === 1 && rows.length > 0) yield start(rows);
-      yield rows.map(row => writeRow(row, ++rowNumber)).join('');
+      if (rowNumber === 1 && rows.length > 0) {
+        widths = fittedWidths(columns, rows, HEADER_ROOM.filter);
+        yield start(widths);
+      }
+      yield rows.map(row => writeRow(row, ++rowNumber, wrappedHeight(row, widths))).join('');
       await strings.flush();
     }
-    if (rowNumber === 1) yield start([]);
+    if (rowNumber === 1) yield start(fittedWidths(columns, [], HEADER_ROOM.filter));
     yield `</sheetData><autoFilter ref="A1:${filtered.lastColumn}${filtered.lastRow}"/>`;
     yield `${printSetUp(cover, 'landscape')}</worksheet>`;
   }
