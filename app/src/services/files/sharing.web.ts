@@ -36,7 +36,10 @@ export const sharePdf: typeof native.sharePdf = async (name, html, _orientation,
     document.body.append(frame);
   });
   const page = frame.contentWindow;
-  if (!page || signal?.aborted) { clearSharedFiles(); return; }
+  if (!page || signal?.aborted) {
+    clearSharedFiles();
+    return;
+  }
 
   // "Save as PDF" proposes a title as the file's name: the frame's in some browsers, ours in others.
   const { title } = document;
