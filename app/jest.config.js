@@ -10,4 +10,5 @@ const project = platform => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+// The first test of a run also waits for Babel to compile the app.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };
