@@ -10,8 +10,12 @@ export type StoredLink = Row<'whatsappLinks'> & { number: string };
 
 export const webhookPathOf = (clinicId: string): string => `/webhooks/whatsapp/${clinicId}`;
 
+/** Also after an unlink, since erased senders are hashed with its verify token. */
+export const findLastLink = (reader: ClinicReader) =>
+  reader.select('whatsappLinks').selectAll().executeTakeFirst();
+
 export async function findLink(reader: ClinicReader): Promise<StoredLink | undefined> {
-  const link = await reader.select('whatsappLinks').selectAll().executeTakeFirst();
+  const link = await findLastLink(reader);
   const number = link && (await reader.directory()).clinic.whatsappNumber;
   return link && number ? { ...link, number } : undefined;
 }
@@ -26,7 +30,7 @@ export async function saveLink(
   const link = {
     appSecret,
     language,
-    verifyToken: before?.verifyToken ?? randomBytes(16).toString('hex'),
+    verifyToken: (await findLastLink(tx))?.verifyToken ?? randomBytes(16).toString('hex'),
     lastMessageAt: before?.number === number ? before.lastMessageAt : null,
   };
   await tx.upsert('whatsappLinks', [link]);
@@ -35,6 +39,6 @@ export async function saveLink(
 }
 
 export async function removeLink(tx: ClinicWrite): Promise<void> {
-  await tx.delete('whatsappLinks').execute();
+  await tx.update('whatsappLinks', { appSecret: '' }).execute();
   await tx.update('clinics', { whatsappNumber: null }).execute();
 }

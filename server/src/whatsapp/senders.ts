@@ -9,12 +9,12 @@ import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
 import type { Db } from '../db/schema';
 import { leadsWithIds } from '../leads/leadStore';
 
-import { findLink, type StoredLink } from './links';
+import { findLastLink, type StoredLink } from './links';
 
 /** Meta retries a delivery for seven days. */
 const ERASURE_KEPT_MS = 8 * DAY_MS;
 
-const hashOf = (sender: string, { verifyToken }: StoredLink) =>
+const hashOf = (sender: string, { verifyToken }: Pick<StoredLink, 'verifyToken'>) =>
   createHmac('sha256', verifyToken).update(sender).digest('base64url');
 
 /** After a merge, messages from the absorbed lead's number go to the kept one. */
@@ -28,7 +28,7 @@ export async function keepSender(tx: ClinicWrite, absorbed: Lead, kept: Lead): P
  * later. Call it while their rows are still there.
  */
 export async function noteErasedSenders(tx: ClinicWrite, leadIds: string[]): Promise<void> {
-  const link = await findLink(tx);
+  const link = await findLastLink(tx);
   if (!link) return;
   const leads = await leadsWithIds(tx, leadIds);
   const known = await inChunks(leadIds, ids =>

@@ -248,4 +248,20 @@ onEachEngine('the WhatsApp webhook', kit => {
     await kit.server.runJobs();
     expect(await clinic.store.select('whatsappErasures').selectAll().execute()).toEqual([]);
   });
+
+  test('an erasure made while unlinked holds once the number is linked again', async () => {
+    const clinic = await linked();
+    const undelivered = inbound(message({ from: ANA }));
+    await clinic.deliver(inbound(message({ from: ANA })));
+    const [{ id }] = await clinic.leads();
+    const { whatsappNumber: number } = (await clinic.store.directory()).clinic;
+    const { appSecret } = await clinic.store.select('whatsappLinks').selectAll().executeTakeFirst();
+
+    await clinic.admin.delete('/clinic/whatsapp');
+    await clinic.admin.post(`/leads/${id}/erase`);
+    await clinic.admin.put('/clinic/whatsapp', { number, appSecret });
+
+    expect(await clinic.deliver(undelivered)).toBe(200);
+    expect(await clinic.leads()).toEqual([]);
+  });
 });
