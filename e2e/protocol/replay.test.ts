@@ -185,4 +185,32 @@ onEachEngine('replaying the outbox', kit => {
     await device.sync();
     expect((await leadOnServer()).stage).toBe('negotiating');
   });
+
+  test('nor does an Undo that is tapped after its move was refused', async () => {
+    const { device, lead, admin, leadOnServer } = await clinicWithDevice(kit.server);
+    await device.edit(lead.id, { stage: 'negotiating' });
+    await device.sync();
+    await admin.patch('/clinic', { lossReasons: ['Other'] });
+    const moved = await device.edit(lead.id, { stage: 'lost', lossReason: 'Price' });
+    await device.sync();
+    await expect(device.engine.edit(moved!, { undoMove: true })).rejects.toMatchObject({
+      fields: { undoMove: { code: 'nothing_to_undo' } },
+    });
+    await device.sync();
+    expect((await leadOnServer()).stage).toBe('negotiating');
+  });
+
+  test("an edit never passes while a stale one hides a colleague's change from it", async () => {
+    const { device, lead, colleagueEdits, leadOnServer } = await clinicWithDevice(kit.server);
+    const formLeftOpen = (await device.lead(lead.id))!;
+    await colleagueEdits({ notes: 'Theirs' });
+    await device.sync();
+    device.network = OFFLINE;
+    await device.edit(lead.id, { stage: 'negotiating' });
+    await device.engine.edit(formLeftOpen, { notes: 'Mine' });
+    await device.edit(lead.id, { notes: 'Mine, and more' });
+    device.network = ONLINE;
+    await device.sync();
+    expect(await leadOnServer()).toMatchObject({ stage: 'negotiating', notes: 'Theirs' });
+  });
 });

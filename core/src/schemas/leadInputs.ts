@@ -65,6 +65,7 @@ export const editLeadBody = leadChangesSchema.shape({
   at: instantField(),
   allowDuplicate: flagField(),
 });
+export const deleteLeadQuery = object(readVersion).partial();
 export const checkDuplicateBody = object({
   name: textField(LIMITS.name).default(''),
   phone: phoneField().required(),

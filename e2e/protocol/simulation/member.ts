@@ -42,7 +42,7 @@ export class SimulatedMember {
           [() => this.edit(this.look(lead)), 6],
           [() => device.log(lead.id, this.patients.word()), 4],
           [() => this.remind(lead), 3],
-          [() => device.engine.submit({ type: 'deleteLead', leadId: lead.id }), 0.5],
+          [() => this.remove(this.look(lead)), 0.5],
           [() => this.review(), 5],
         ]);
     await this.referee.witness(device, () =>
@@ -63,6 +63,10 @@ export class SimulatedMember {
     const { name, phone, word } = this.patients;
     const fields = { name: name(), phone: phone(), notes: word() };
     return engine.submit({ type: 'createLead', leadId: engine.newId(), fields });
+  }
+
+  private remove(opened: VisibleLead) {
+    return this.device.engine.submit({ type: 'deleteLead', leadId: opened.id }, { opened });
   }
 
   /** Opens a form now, and saves it on some later turn. */
@@ -122,6 +126,11 @@ export class SimulatedMember {
         : { kind: 'resend', allowDuplicate: true };
     }
     if (command.type === 'createLead') return { kind: 'resend' };
+    if (command.type === 'deleteLead') {
+      return target?.id === command.leadId
+        ? { kind: 'deleteAnyway', target: this.look(target) }
+        : { kind: 'discard' };
+    }
     if (!target) return { kind: 'recreate' };
     if (command.type !== 'editLead') return { kind: 'resend', leadId: target.id };
     const chosen = chosenChanges(compareEdit(opened!, command.changes, this.look(target)), {});

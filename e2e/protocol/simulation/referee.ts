@@ -99,6 +99,7 @@ export class Referee {
     work.outcome = outcome;
     if (outcome !== 'accepted') return reply;
     if (command.type === 'editLead') this.checkOverwrites(work.device, command.changes, before!);
+    if (command.type === 'deleteLead') this.checkOverwrites(work.device, WATCHED, before!);
     const after = await findLead(store, command.leadId);
     if (after) this.noteSeen(work.device, after, before ?? undefined);
     return reply;

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { findLead, selectInteractions, selectLeads, selectReminders } from '@/services/replica';
+import {
+  findLead,
+  selectInteractions,
+  selectLeads,
+  selectReminders,
+  type VisibleLead,
+} from '@/services/replica';
 import { ReplicaDatabase } from '@/services/replica/database';
 import { wipeCopy } from '@/services/replica/replica';
 import type { SqlDriver } from '@/services/replica/sql';
@@ -116,10 +122,10 @@ export class TestDevice {
   /** Every byte of the database, free pages included. */
   bytes = (): Buffer => this.sqlite.connection.serialize();
 
-  log(leadId: string, text: string): Promise<void> {
+  log(leadId: string, text: string, options?: { opened: VisibleLead }): Promise<void> {
     const fields = { type: 'note', text } as const;
     const interactionId = this.engine.newId();
-    return this.engine.submit({ type: 'logInteraction', leadId, interactionId, fields });
+    return this.engine.submit({ type: 'logInteraction', leadId, interactionId, fields }, options);
   }
 
   async edit(leadId: string, changes: object) {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   checkDuplicateBody,
   createLeadBody,
+  deleteLeadQuery,
   editLeadBody,
   logInteractionBody,
   mergeLeadBody,
@@ -67,9 +68,13 @@ export const leadRoutes: RouteGroup = () => [
     summary: 'Delete a lead, as an admin or its owner; it is purged 30 days later',
     access: 'member',
     params: idParams,
+    query: deleteLeadQuery,
     status: 204,
-    async handle({ params, ...grant }) {
-      await submitCommand(grant, { command: { type: 'deleteLead', leadId: params.id } });
+    async handle({ params, query: { version, anchor }, ...grant }) {
+      await submitCommand(grant, {
+        command: { type: 'deleteLead', leadId: params.id },
+        basis: version === undefined ? undefined : { version, anchor },
+      }).catch(explainConflict(grant.store, params.id));
     },
   }),
   defineRoute({

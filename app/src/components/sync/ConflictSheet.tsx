@@ -79,8 +79,8 @@ function useHeading(entry: OutboxEntry, opened: VisibleLead, target: VisibleLead
   const { t } = useWords();
   const { me } = useDirectory();
   const { memberName } = useNames();
-  const { ago, reason } = useEntryWords();
-  const { code, changedBy, changedAt = target.updatedAt } = entry.cause ?? {};
+  const { reason, whoChanged } = useEntryWords();
+  const { code, changedBy } = entry.cause ?? {};
   const names = { name: opened.name, other: target.name };
   const theirLabel = t('sync.current');
 
@@ -98,12 +98,10 @@ function useHeading(entry: OutboxEntry, opened: VisibleLead, target: VisibleLead
     return { title: t('sync.command_editLead', names), message: reason(entry), theirLabel };
   }
   const who = memberName(changedBy);
-  const told = { who, name: target.name, when: ago(changedAt) };
   const isColleague = who !== '' && changedBy !== me.id;
-  const otherwise = changedBy === me.id ? 'sync.changedByMe' : 'sync.changedMeanwhile';
   return {
     title: reason(entry),
-    message: t(isColleague ? 'sync.changedBy' : otherwise, told),
+    message: whoChanged(entry, target),
     theirLabel:
       isColleague && target.updatedBy === changedBy
         ? t('sync.theirs', { who: who.split(' ')[0] ?? who })

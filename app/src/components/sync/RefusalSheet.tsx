@@ -4,32 +4,34 @@ import { AppText, BottomSheet, Panel } from '@/components/common';
 import { patientOf, useEntryWords } from '@/hooks/sync/useEntryWords';
 import type { Review } from '@/hooks/sync/useReview';
 import { useWords } from '@/i18n';
-import type { OutboxEntry, VisibleLead } from '@/services/replica';
+import { onlyRemoves } from '@/services/sync/queueing';
 import type { Replacements } from '@/services/sync/review/repairs';
+import type { ReviewCase } from '@/services/sync/review/reviewCase';
 
 import { ReplacementFields } from './ReplacementFields';
 import { ReviewFooter } from './ReviewFooter';
 
 interface RefusalSheetProps {
-  entry: OutboxEntry;
-  target: VisibleLead | null;
+  reviewCase: ReviewCase;
   review: Review;
 }
 
 /** A refused command with nothing to compare: why, what was typed, and how it can still be saved. */
-export function RefusalSheet({ entry, target, review }: RefusalSheetProps) {
+export function RefusalSheet({ reviewCase, review }: RefusalSheetProps) {
+  const { entry, target, waiting } = reviewCase;
   const { t } = useWords();
   const { title, reason, typedLines } = useEntryWords();
   const [replacements, setReplacements] = useState<Replacements>({});
   const { command, opened, cause } = entry;
   const mergedInto = target && target.id !== command.leadId ? target : null;
-  const isGone = !target && cause?.code.endsWith('_not_found');
-  const lines = typedLines(entry);
+  // Its lead may have been deleted since it was refused for another reason.
+  const isGone = command.type === 'createLead' ? cause?.code === 'lead_not_found' : !target;
+  const lines = [entry, ...waiting].flatMap(typedLines);
 
   function wayToKeep() {
     if (isGone) {
       const recreate = { label: t('sync.saveAsNew'), decision: { kind: 'recreate' } } as const;
-      return opened?.phone ? recreate : undefined;
+      return opened?.phone && !onlyRemoves(command) ? recreate : undefined;
     }
     // Deleting one lead must never become deleting the one that absorbed it.
     if (command.type === 'deleteLead' && mergedInto) return undefined;
@@ -40,7 +42,7 @@ export function RefusalSheet({ entry, target, review }: RefusalSheetProps) {
   }
   const why = mergedInto
     ? t('sync.mergedMeanwhile', { name: patientOf(entry), other: mergedInto.name })
-    : reason(entry);
+    : reason(isGone ? { cause: { code: 'lead_not_found' } } : entry);
 
   return (
     <BottomSheet

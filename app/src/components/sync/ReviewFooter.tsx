@@ -6,10 +6,12 @@ import type { Decision } from '@/services/sync/review/decisions';
 interface ReviewFooterProps {
   review: Review;
   /** Missing when the work can only be discarded. */
-  keep?: { label: string; decision: Decision; disabled?: boolean };
+  keep?: { label: string; decision: Decision; disabled?: boolean; variant?: 'danger' };
+  discardLabel?: string;
 }
 
-export function ReviewFooter({ review: { decide, busy, failure }, keep }: ReviewFooterProps) {
+export function ReviewFooter({ review, keep, discardLabel }: ReviewFooterProps) {
+  const { decide, busy, failure } = review;
   const { t } = useWords();
   return (
     <>
@@ -17,12 +19,13 @@ export function ReviewFooter({ review: { decide, busy, failure }, keep }: Review
       <ButtonRow>
         <ActionButton
           variant="secondary"
-          label={t('sync.discardMine')}
+          label={discardLabel ?? t('sync.discardMine')}
           disabled={busy}
           onPress={() => decide({ kind: 'discard' })}
         />
         {keep && (
           <ActionButton
+            variant={keep.variant}
             label={keep.label}
             busy={busy}
             disabled={keep.disabled}

@@ -2,9 +2,9 @@ import { DuplicateSheet } from '@/components/leads/DuplicateSheet';
 import { useStoreSelector } from '@/hooks/store';
 import { patientOf } from '@/hooks/sync/useEntryWords';
 import { useReview } from '@/hooks/sync/useReview';
-import { SERVER_FAILED } from '@/services/sync/exchange';
 
 import { ConflictSheet } from './ConflictSheet';
+import { LateDeleteSheet } from './LateDeleteSheet';
 import { RefusalSheet } from './RefusalSheet';
 
 interface ReviewHostProps {
@@ -36,11 +36,19 @@ function OpenReview({ entryKey, onOpenLead }: ReviewHostProps & { entryKey: stri
           else review.close();
           onOpenLead(id);
         }}
+        onMerge={async ({ id }) => {
+          await review.saveAndMerge(id, command.leadId);
+          onOpenLead(id);
+        }}
       />
     );
   }
-  if (command.type === 'editLead' && opened && target && cause?.code !== SERVER_FAILED) {
+  if (command.type === 'editLead' && opened && target) {
     return <ConflictSheet {...{ entry, opened, target, review }} changes={command.changes} />;
   }
-  return <RefusalSheet entry={entry} target={target} review={review} />;
+  const isOwnLead = target?.id === command.leadId;
+  if (command.type === 'deleteLead' && cause?.code === 'version_conflict' && isOwnLead) {
+    return <LateDeleteSheet entry={entry} target={target} review={review} />;
+  }
+  return <RefusalSheet reviewCase={reviewCase} review={review} />;
 }

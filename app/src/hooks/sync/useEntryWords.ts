@@ -1,4 +1,4 @@
-import type { Instant } from '@clinic-crm/core/model';
+import type { Instant, Lead } from '@clinic-crm/core/model';
 import { formatPhone } from '@clinic-crm/core/phones';
 import { describeProblem, isProblemCode } from '@clinic-crm/core/problems';
 import type { LeadChanges } from '@clinic-crm/core/schemas';
@@ -33,7 +33,7 @@ export const patientOf = ({ command, opened }: OutboxEntry): string =>
 export function useEntryWords() {
   const { t, terms, language } = useWords();
   const engine = useSyncEngine();
-  const { clinic } = useDirectory();
+  const { clinic, me } = useDirectory();
   const { memberName, examName } = useNames();
   const moment = (at: Instant) => formatMoment(at, clinic.timeZone, language);
   const fieldName = (field: ComparedField) => t(FIELD_NAMES[field]);
@@ -90,7 +90,7 @@ export function useEntryWords() {
     }
   }
 
-  function reason({ cause }: OutboxEntry): string {
+  function reason({ cause }: Pick<OutboxEntry, 'cause'>): string {
     const code = cause?.code ?? SERVER_FAILED;
     if (code === SERVER_FAILED || code === TYPED_FOR_DUPLICATE) return t(`sync.cause_${code}`);
     // Those with blanks to fill, and those of a newer server, are shown in the server's words.
@@ -98,8 +98,19 @@ export function useEntryWords() {
     return isOurs ? describeProblem({ code }, language) : (cause?.message ?? code);
   }
 
+  /** Who made the change that a command ran into, and when. */
+  function whoChanged({ cause }: OutboxEntry, { name, updatedAt }: Lead): string {
+    const told = {
+      who: memberName(cause?.changedBy),
+      name,
+      when: ago(cause?.changedAt ?? updatedAt),
+    };
+    if (cause?.changedBy === me.id) return t('sync.changedByMe', told);
+    return t(told.who ? 'sync.changedBy' : 'sync.changedMeanwhile', told);
+  }
+
   const title = (entry: OutboxEntry) =>
     t(`sync.command_${entry.command.type}`, { name: patientOf(entry) || t('leads.lead') });
 
-  return { ago, fieldName, valueWords, typedLines, reason, title };
+  return { ago, fieldName, valueWords, typedLines, reason, whoChanged, title };
 }

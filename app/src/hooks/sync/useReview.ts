@@ -5,6 +5,8 @@ import { readReviewCase } from '@/services/sync/review/reviewCase';
 import { reviewClosed, reviewOpened } from '@/store/slices/syncSlice';
 
 import { useAction } from '../forms/useAction';
+import { showFailure } from '../leads/showFailure';
+import { useMerge } from '../leads/useMerge';
 import { useStoreDispatch } from '../store';
 
 import { useSyncEngine } from './context';
@@ -14,6 +16,7 @@ import { useReplicaChanges } from './useChanges';
 export function useReview(key: string) {
   const engine = useSyncEngine();
   const dispatch = useStoreDispatch();
+  const merge = useMerge();
   const close = () => void dispatch(reviewClosed());
   const { data: reviewCase } = useQuery({
     queryKey: ['review', key],
@@ -47,7 +50,14 @@ export function useReview(key: string) {
   }
   const { run: decide, busy, failure } = useAction(settle);
 
-  return { reviewCase, decide, busy, failure, close };
+  /** If the merge fails, the duplicate is a lead of its own by then, and can be merged from its screen. */
+  async function saveAndMerge(keptId: string, duplicateId: string): Promise<void> {
+    await engine.resolve(key, { kind: 'resend', allowDuplicate: true });
+    await merge(keptId, duplicateId).catch(showFailure);
+    close();
+  }
+
+  return { reviewCase, decide, saveAndMerge, busy, failure, close };
 }
 
 export type Review = Omit<ReturnType<typeof useReview>, 'reviewCase'>;

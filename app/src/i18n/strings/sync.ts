@@ -120,6 +120,12 @@ export const syncStrings = {
   saveAgain: ['Save again', 'Salvar de novo'],
   saveThere: ['Save on that lead', 'Salvar nesse lead'],
   saveAsNew: ['Save as new', 'Salvar como novo'],
+  notDeleted: [
+    'You had not seen that when you deleted it, so the lead is still here.',
+    'Você não tinha visto isso ao excluir, por isso o lead continua aqui.',
+  ],
+  keepLead: ['Keep the lead', 'Manter o lead'],
+  deleteAnyway: ['Delete anyway', 'Excluir'],
   discardWork: [
     'This change was never saved on the server, and will be lost.',
     'Esta alteração não foi salva no servidor e será perdida.',

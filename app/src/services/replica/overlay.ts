@@ -120,9 +120,19 @@ function project(server: StoredRows, entries: OutboxEntry[], directory: ClinicDi
   };
 }
 
-/** A version is never predicted: a new edit rests on what the oldest pending one rested on. */
+/**
+ * A version is never predicted. A new edit is made from what the pending ones show, and the stalest
+ * of them may be hiding a colleague's change, so it rests on what that one rested on.
+ */
 function editBasis(serverLead: VisibleLead | null, entries: OutboxEntry[]) {
-  const oldest = entries.find(({ command }) => ['createLead', 'editLead'].includes(command.type));
-  const read = oldest ? oldest.opened : serverLead;
-  return { version: read?.version ?? 0, anchor: read?.anchor ?? null };
+  const [stalest] = entries
+    .filter(({ command }) => ['createLead', 'editLead'].includes(command.type))
+    .map(({ opened }) => basisOf(opened))
+    .sort((one, other) => one.version - other.version);
+  return stalest ?? basisOf(serverLead);
 }
+
+const basisOf = (read: VisibleLead | null) => ({
+  version: read?.version ?? 0,
+  anchor: read?.anchor ?? null,
+});

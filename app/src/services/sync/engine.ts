@@ -98,12 +98,15 @@ export class SyncEngine extends Emitter<EngineEvents> {
   readonly read = <T>(work: (db: SqlReader, outbox: OutboxReader) => Promise<T>): Promise<T> =>
     this.replica.read(work);
 
-  /** Resolves once the command is stored. Rejects with the rule's `Refusal`. */
+  /**
+   * Resolves once the command is stored. Rejects with the rule's `Refusal`. A sheet passes the lead
+   * that it `opened` on, which may have changed or gone by the time it is saved.
+   */
   async submit(
     command: Exclude<LeadCommand, { type: 'editLead' }>,
-    { at }: { at?: Instant } = {}
+    { at, opened }: { at?: Instant; opened?: VisibleLead } = {}
   ): Promise<void> {
-    await this.queue(command, null, earlierOf(at ?? null, this.now()));
+    await this.queue(command, opened ?? null, earlierOf(at ?? null, this.now()));
   }
 
   /** `opened` is the lead as the member saw it when they began. Resolves to the lead as now shown. */

@@ -1,16 +1,17 @@
 import type { LeadCommand } from '@clinic-crm/core/leads';
-import { Refusal } from '@clinic-crm/core/problems';
+import { Refusal, refuseField } from '@clinic-crm/core/problems';
 import type { ErrorAnswer } from '@clinic-crm/core/sync';
 
 import type { NewEntry, OutboxEntry, ReviewCause } from '../replica/outbox';
 import { readStoredRows, runEntry } from '../replica/overlay';
 import { rebuildLeads, type ReplicaWrite } from '../replica/replica';
-import { findRemoval } from '../replica/visibleRows';
+import type { SqlReader } from '../replica/sql';
+import { findRemoval, selectInteractions, type VisibleLead } from '../replica/visibleRows';
 
 import { asksForMove } from './changedFields';
 
 /** Its whole aim is met when its target has gone, so that refusal needs no review. */
-const onlyRemoves = (command: LeadCommand) =>
+export const onlyRemoves = (command: LeadCommand) =>
   command.type === 'deleteLead' ||
   command.type === 'deleteReminder' ||
   (command.type === 'editReminder' && command.changes.status === 'done');
@@ -30,6 +31,7 @@ export async function queueCommand(
   const entry: NewEntry = { ...draft, opened: draft.opened ?? rows?.lead ?? null, state: 'queued' };
 
   if (rows ?? command.type === 'createLead') {
+    if (rows) await checkUndo(tx, entry, rows.lead);
     if (state.directory) runEntry(rows, entry, state.directory);
   } else {
     const removal = await findRemoval(tx, command.leadId);
@@ -41,6 +43,14 @@ export async function queueCommand(
   await outbox.add(entry);
   await rebuildLeads(write, [command.leadId]);
   return entry.state;
+}
+
+/** The toast's Undo outlives a move that was refused, and must not take back the move before it. */
+async function checkUndo(db: SqlReader, { command, opened }: NewEntry, lead: VisibleLead) {
+  const isUndo = command.type === 'editLead' && command.changes.undoMove;
+  if (!isUndo || !opened?.pending || opened.lastMoveId === lead.lastMoveId) return;
+  const [move] = await selectInteractions(db, 'WHERE id = ?', [opened.lastMoveId]);
+  if (!move) throw refuseField('undoMove', 'nothing_to_undo');
 }
 
 export function causeOf({ error, lead, matches }: ErrorAnswer): ReviewCause {

@@ -16,6 +16,7 @@ export const requestFor = (entry: OutboxEntry): SyncRequest => ({
 function routeOf({ command, at, opened }: OutboxEntry): SyncRequest {
   const { leadId } = command;
   const lead = `/leads/${leadId}`;
+  const basis = { version: opened?.version ?? 0, anchor: opened?.anchor ?? undefined };
   switch (command.type) {
     case 'createLead': {
       const { fields, allowDuplicate } = command;
@@ -27,11 +28,12 @@ function routeOf({ command, at, opened }: OutboxEntry): SyncRequest {
     }
     case 'editLead': {
       const { changes, allowDuplicate } = command;
-      const basis = { version: opened?.version ?? 0, anchor: opened?.anchor ?? undefined };
       return { method: 'PATCH', path: lead, body: { ...changes, ...basis, at, allowDuplicate } };
     }
-    case 'deleteLead':
-      return { method: 'DELETE', path: lead };
+    case 'deleteLead': {
+      const anchor = basis.anchor ? `&anchor=${encodeURIComponent(basis.anchor)}` : '';
+      return { method: 'DELETE', path: `${lead}?version=${basis.version}${anchor}` };
+    }
     case 'logInteraction': {
       const body = { ...command.fields, id: command.interactionId, at };
       return { method: 'POST', path: `${lead}/interactions`, body };

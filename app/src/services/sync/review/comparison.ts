@@ -64,11 +64,23 @@ function keepBoth(base: Lead | null, mine: LeadChanges, current: Lead): LeadChan
   return { examIds: [...new Set(lists.flat())].filter(isKept) };
 }
 
-/** Theirs and then mine, without repeating the lines that both began with. */
+/** Theirs and then mine, without repeating the lines that I began with and that theirs holds too. */
 function joinNotes(base: string, mine: string, theirs: string): string {
-  const sharesStart = mine.startsWith(`${base}\n`) && theirs.startsWith(base);
-  const added = sharesStart ? mine.slice(base.length).trim() : mine;
-  return [theirs, added].filter(Boolean).join('\n\n');
+  const baseLines = base.split('\n');
+  const myLines = mine.split('\n');
+  const theirLines = theirs.split('\n');
+  const isShared = (line: string, index: number) =>
+    line === baseLines[index] && (line === '' || theirLines.includes(line));
+  const firstOwn = myLines.findIndex((line, index) => !isShared(line, index));
+  if (firstOwn === -1) return theirs;
+
+  const added = myLines.slice(firstOwn).join('\n');
+  const continued = baseLines[firstOwn];
+  // Theirs ends on the line that I went on writing, as it does once my previous save is applied.
+  if (continued && continued === theirLines.at(-1) && added.startsWith(continued)) {
+    return theirs + added.slice(continued.length);
+  }
+  return [theirs, added.trim()].filter(Boolean).join('\n\n');
 }
 
 export function chosenChanges(

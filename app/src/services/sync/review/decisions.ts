@@ -9,7 +9,7 @@ import { runEntry } from '../../replica/overlay';
 import { rebuildLeads, type ReplicaWrite } from '../../replica/replica';
 import { findLead, type VisibleLead } from '../../replica/visibleRows';
 import { SERVER_FAILED } from '../exchange';
-import { queueCommand } from '../queueing';
+import { onlyRemoves, queueCommand } from '../queueing';
 
 import { repaired, type Replacements } from './repairs';
 
@@ -20,6 +20,7 @@ export type Decision =
   | { kind: 'discard' }
   /** `target` is the lead as the review sheet showed it. */
   | { kind: 'applyEdit'; target: VisibleLead; changes: LeadChanges }
+  | { kind: 'deleteAnyway'; target: VisibleLead }
   /** Sends it again: to `leadId`, if its own lead was merged into that one. */
   | { kind: 'resend'; leadId?: string; allowDuplicate?: boolean; replacements?: Replacements }
   | { kind: 'useExisting'; leadId: string }
@@ -48,6 +49,8 @@ function carryOut(deciding: Deciding, decision: Decision): Promise<string | null
       return discard(deciding);
     case 'applyEdit':
       return applyEdit(deciding, decision.target, decision.changes);
+    case 'deleteAnyway':
+      return deleteAnyway(deciding, decision.target);
     case 'resend':
       return resend(deciding, decision);
     case 'useExisting':
@@ -77,6 +80,12 @@ async function applyEdit(
     await queueCommand(write, { key: newId(), command, opened: target, at: now });
   }
   return target.id;
+}
+
+async function deleteAnyway({ write, entry, newId, now }: Deciding, target: VisibleLead) {
+  await write.outbox.remove(entry);
+  await queueCommand(write, { key: newId(), command: entry.command, opened: target, at: now });
+  return null;
 }
 
 async function resend(
@@ -184,6 +193,7 @@ async function recreate({ write, entry, directory, newId, now }: Deciding): Prom
   for (const each of await write.outbox.unsettled()) {
     if (each.command.leadId !== entry.command.leadId || each.state !== 'review') continue;
     await write.outbox.remove(each);
+    if (onlyRemoves(each.command)) continue;
     await write.outbox.add({
       key: newId(),
       state: 'queued',

@@ -9,6 +9,8 @@ export interface ReviewCase {
   target: VisibleLead | null;
   /** The leads that it would duplicate. */
   matches: VisibleLead[];
+  /** For a new lead, all that was added to it since. It is saved or discarded with the lead. */
+  waiting: OutboxEntry[];
 }
 
 export async function readReviewCase(
@@ -23,6 +25,7 @@ export async function readReviewCase(
     entry,
     target: await findSuccessor(db, entry.command.leadId),
     matches: await selectLeads(db, `WHERE id ${IN_LIST} ORDER BY createdAt DESC`, [matchIds]),
+    waiting: entry.command.type === 'createLead' ? await outbox.queuedAfter(entry) : [],
   };
 }
 
