@@ -1,5 +1,7 @@
 const { version } = require('../package.json');
 
+const withoutDatabaseBackup = require('./plugins/withoutDatabaseBackup');
+
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.cliniccrm.mobile';
 
 /** Libraries and the project template ask for these; the app uses none of them. */
@@ -57,6 +59,7 @@ module.exports = {
       },
     ],
     ['expo-sqlite', { useSQLCipher: true }],
+    withoutDatabaseBackup,
   ],
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { serverUrl: process.env.SERVER_URL },

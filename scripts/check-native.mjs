@@ -1,7 +1,8 @@
 // Checks all that can be checked of the phone builds without Xcode or the Android SDK.
 import assert from 'node:assert/strict';
 import { cpSync, readFileSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 
 import { runExpo } from './lib/expo.mjs';
 import { root } from './lib/steps.mjs';
@@ -11,7 +12,8 @@ const scratch = join(root, '.cache/native');
 const read = path => readFileSync(join(scratch, 'app', path), 'utf8');
 
 function generateProjects() {
-  for (const path of ['package.json', 'app/package.json', 'app/app.config.js', 'app/assets']) {
+  const inApp = ['package.json', 'app.config.js', 'assets', 'plugins'].map(name => `app/${name}`);
+  for (const path of ['package.json', ...inApp]) {
     cpSync(join(root, path), join(scratch, path), { recursive: true });
   }
   runExpo(['prebuild', '--no-install'], {
@@ -41,6 +43,19 @@ function checkIos() {
   assert.match(read('ios/Podfile.properties.json'), /useSQLCipher": "true"/);
 }
 
+function checkIosBackup() {
+  assert.match(
+    read('ios/ClinicCRM/AppDelegate.swift'),
+    /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*startReactNative/
+  );
+  // The plugin names the folder, so an upgrade that moves the database must not pass unnoticed.
+  const sqlite = dirname(createRequire(import.meta.url).resolve('expo-sqlite/package.json'));
+  assert.match(
+    readFileSync(join(sqlite, 'ios/SQLiteModule.swift'), 'utf8'),
+    /documentDirectory\?\.appendingPathComponent\("SQLite"\)/
+  );
+}
+
 function exportBundles() {
   // Hermes ships no compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
@@ -52,4 +67,5 @@ rmSync(scratch, { recursive: true, force: true });
 generateProjects();
 checkAndroid();
 checkIos();
+checkIosBackup();
 exportBundles();

@@ -3,7 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 const KEY_NAME = 'copy-key';
-// The key never leaves this phone, so a file that reaches a backup cannot be read.
+// The key never leaves this phone, so the file cannot be read anywhere else.
 const KEY_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Opens the file under SQLCipher, with a key from the keychain. */
