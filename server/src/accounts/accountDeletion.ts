@@ -12,14 +12,31 @@ import { resetAccess } from './credentials';
 const FORMER_MEMBER: Record<Language, string> = { en: 'Former member', 'pt-BR': 'Ex-membro' };
 
 /** The member's row stays, nameless, since history and reports point at it. */
-async function leaveClinic(tx: ClinicWrite, memberId: string, language: Language): Promise<void> {
-  const { members } = await tx.directory();
-  const heir = members.find(member => member.id !== memberId && isActiveAdmin(member));
-  await changeMember(tx, memberId, { active: false, reassignTo: heir?.id }, memberId);
+async function forgetMember(tx: ClinicWrite, memberId: string, language: Language): Promise<void> {
   await tx
     .update('members', { accountId: null, name: FORMER_MEMBER[language], email: '' })
     .where('id', '=', memberId)
     .execute();
+}
+
+async function leaveClinic(tx: ClinicWrite, memberId: string, language: Language): Promise<void> {
+  const { members } = await tx.directory();
+  const heir = members.find(member => member.id !== memberId && isActiveAdmin(member));
+  await changeMember(tx, memberId, { active: false, reassignTo: heir?.id }, memberId);
+  await forgetMember(tx, memberId, language);
+}
+
+/** The clinics that an account has moved away from still list it under its email. */
+async function leaveFormerClinics({ db, storeOf }: Unscoped, email: string, language: Language) {
+  const former = await db
+    .selectFrom('members')
+    .select(['clinicId', 'id'])
+    .where('email', '=', email)
+    .where('accountId', 'is', null)
+    .execute();
+  for (const { clinicId, id } of former) {
+    await storeOf(clinicId).write(tx => forgetMember(tx, id, language));
+  }
 }
 
 async function removeAccount(db: AccountsDb, id: string): Promise<void> {
@@ -30,7 +47,7 @@ async function removeAccount(db: AccountsDb, id: string): Promise<void> {
 /** Gives the identities that the account had, for their providers to be told. */
 export async function deleteAccount(
   { db, storeOf }: Unscoped,
-  { id, clinicId, memberId }: Account,
+  { id, email, clinicId, memberId }: Account,
   language: Language
 ) {
   const identities = await db
@@ -46,5 +63,6 @@ export async function deleteAccount(
   } else {
     await db.transaction().execute(transaction => removeAccount(transaction, id));
   }
+  await leaveFormerClinics({ db, storeOf }, email, language);
   return identities;
 }

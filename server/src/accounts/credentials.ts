@@ -31,11 +31,15 @@ export async function setPassword(db: AccountsDb, { id, passwordHash }: Credenti
   await db.deleteFrom('tickets').where('slot', '=', id).execute();
 }
 
+export async function unlinkIdentities(db: AccountsDb, accountId: string): Promise<void> {
+  await db.deleteFrom('identities').where('accountId', '=', accountId).execute();
+}
+
 /** Leaves this password as the only way into an account, which may have been in other hands. */
 export async function resetAccess(db: AccountsDb, credentials: Credentials): Promise<void> {
   await setPassword(db, credentials);
   await endSessions(db, credentials.id);
-  await db.deleteFrom('identities').where('accountId', '=', credentials.id).execute();
+  await unlinkIdentities(db, credentials.id);
 }
 
 /** Opens a session in place of the one that the account had on this device. */

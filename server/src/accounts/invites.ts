@@ -24,10 +24,7 @@ export async function createInvite(tx: ClinicWrite, input: InviteInput, invitedB
   if (members.some(({ email, active }) => active && email === input.email)) {
     throw refuseField('email', 'already_member');
   }
-  await tx
-    .delete('invites')
-    .where(eb => eb.or([eb('email', '=', input.email), eb('expiresAt', '<=', tx.now)]))
-    .execute();
+  await tx.delete('invites').where('email', '=', input.email).execute();
   const code = newToken();
   const expiresAt = shiftInstant(tx.now, LIFETIME_MS);
   await tx.insert('invites', [
@@ -38,6 +35,10 @@ export async function createInvite(tx: ClinicWrite, input: InviteInput, invitedB
 
 export const pendingInvites = (reader: ClinicReader, now: Instant) =>
   reader.select('invites').selectAll().where('expiresAt', '>', now).orderBy('expiresAt').execute();
+
+export async function deleteExpiredInvites(db: Db, now: Instant): Promise<void> {
+  await db.deleteFrom('invites').where('expiresAt', '<=', now).execute();
+}
 
 /** False when there was none. */
 export async function dropInvite(tx: ClinicWrite, id: string): Promise<boolean> {

@@ -1,5 +1,5 @@
 import { LINK_PAGES, type SingleUseLink } from '@clinic-crm/core/accounts';
-import { Refusal } from '@clinic-crm/core/problems';
+import { refuseField } from '@clinic-crm/core/problems';
 
 import { objectShape, TEXT } from '../http/shapes';
 
@@ -14,7 +14,7 @@ export const linkTo = (
   { code, expiresAt }: Omit<SingleUseLink, 'url'>
 ): SingleUseLink => ({ code, expiresAt, url: `${pageUrl(publicUrl, page)}?code=${code}` });
 
-export const deadLink = () => new Refusal(400, 'link_invalid');
+export const deadLink = () => refuseField('code', 'link_invalid');
 
 export const isLocalAddress = (address: string): boolean =>
   /^(localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/.test(new URL(address).hostname);

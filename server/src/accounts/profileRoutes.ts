@@ -17,7 +17,7 @@ import type { Services } from '../services';
 
 import { deleteAccount } from './accountDeletion';
 import { signedInAccount } from './accountRows';
-import { endSessions, setPassword } from './credentials';
+import { endSessions, setPassword, unlinkIdentities } from './credentials';
 import { confirmPassword } from './passwordChecks';
 import { hashPassword } from './passwords';
 import type { Session } from './sessions';
@@ -87,6 +87,8 @@ export const profileRoutes = (services: Services, providers: Providers): Route[]
       const passwordHash = await hashPassword(body.password);
       const ended = await db.transaction().execute(async transaction => {
         await setPassword(transaction, { id: account.id, passwordHash });
+        // Whoever knew the old password could have linked an identity of their own.
+        if (account.passwordHash !== null) await unlinkIdentities(transaction, account.id);
         return endSessions(transaction, account.id, session.id);
       });
       for (const id of ended) services.sockets.cutSession(id);

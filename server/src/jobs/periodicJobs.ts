@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@clinic-crm/core/time';
 
+import { deleteExpiredInvites } from '../accounts/invites';
 import { deleteExpiredSessions } from '../accounts/sessions';
 import { purgeDeletedLeads } from '../leads/deletion';
 import { reconcileErasures } from '../privacy/erasure';
@@ -20,6 +21,7 @@ export function periodicJobs(
     { name: 'reminders', everyMs: 10_000, run: () => announceDueReminders(unscoped, now()) },
     { name: 'sockets', everyMs: MINUTE_MS, run: () => realtime.review() },
     { name: 'sessions', everyMs: HOUR_MS, run: () => deleteExpiredSessions(unscoped.db, now()) },
+    { name: 'invites', everyMs: HOUR_MS, run: () => deleteExpiredInvites(unscoped.db, now()) },
     { name: 'purge', everyMs: HOUR_MS, run: () => purgeDeletedLeads(unscoped, now()) },
     { name: 'senders', everyMs: HOUR_MS, run: () => purgeErasedSenders(unscoped.db, now()) },
     {

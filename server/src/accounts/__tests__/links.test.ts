@@ -56,6 +56,32 @@ onEachEngine('invites and reset links', kit => {
     expect(outcome(await reset(link))).toEqual(DEAD_LINK);
   });
 
+  test('deleting an account also takes its name from the clinics that it left', async () => {
+    const first = await kit.server.addClinic();
+    const mover = await first.addMember({ role: 'staff', name: 'Zuleica Quiroga' });
+    await deactivate(first.admin, mover);
+    const link = await invite((await kit.server.addClinic()).admin, mover.email);
+    const { body } = await accept(kit.server, link, mover.password);
+    await kit.server
+      .as(body.token)
+      .post('/auth/delete-account', { currentPassword: mover.password });
+
+    expect((await first.admin.get('/members')).body.members).toContainEqual(
+      expect.objectContaining({ id: mover.memberId, name: 'Former member', email: '' })
+    );
+  });
+
+  test('an invite that nobody accepted does not keep its name and email', async () => {
+    const { admin, store } = await kit.server.addClinic();
+    await invite(admin);
+    kit.server.clock.advance(DAY_MS);
+    const { email } = await invite(admin);
+    kit.server.clock.advance(6 * DAY_MS);
+    await kit.server.runJobs();
+
+    expect(await store.select('invites').select('email').execute()).toEqual([{ email }]);
+  });
+
   test('someone already on the team cannot be invited', async () => {
     const { admin } = await kit.server.addClinic();
     const { body } = await admin.post('/invites', {

@@ -89,7 +89,8 @@ onEachEngine(
     test('an invite makes an account that has no password until it sets one', async () => {
       const { clinicId, admin } = await kit.server.addClinic();
       const link = await invite(admin);
-      const { body } = await finish(await visit({ sub: randomUUID() }), { inviteCode: link.code });
+      const claims = { sub: randomUUID() };
+      const { body } = await finish(await visit(claims), { inviteCode: link.code });
       const joined = kit.server.as(body.token);
 
       expect((await joined.get('/me')).body).toMatchObject({
@@ -99,6 +100,7 @@ onEachEngine(
       expect((await signIn(kit.server, { ...link, password: PASSWORD })).status).toBe(401);
       await joined.post('/auth/change-password', { password: PASSWORD });
       expect((await signIn(kit.server, { ...link, password: PASSWORD })).status).toBe(200);
+      expect((await finish(await visit(claims))).status).toBe(200);
     });
 
     test('an invite does not join an identity to another clinic’s account', async () => {
@@ -156,6 +158,16 @@ onEachEngine(
       await finish(await visit(claims), staff);
       const { body } = await admin.post(`/members/${staff.memberId}/password-reset`, {});
       await kit.server.anonymous.post('/auth/reset-password', { ...body, password: PASSWORD });
+
+      expect(outcome(await finish(await visit(claims)))).toEqual([409, 'identity_unlinked']);
+    });
+
+    test('changing a password unlinks identities, which whoever knew it may have linked', async () => {
+      const { admin } = await kit.server.addClinic();
+      const claims = { sub: randomUUID() };
+      await finish(await visit(claims), admin);
+      const change = { currentPassword: admin.password, password: PASSWORD };
+      await admin.post('/auth/change-password', change);
 
       expect(outcome(await finish(await visit(claims)))).toEqual([409, 'identity_unlinked']);
     });
