@@ -61,6 +61,11 @@ test('a deactivated member is told to ask for an invite, and pastes one', async 
 
   const { url } = await invite((await server.addClinic()).admin, staff.email);
   await button(page, 'I have an invite').click();
+  await field(page, 'Invite link').fill(url.slice(0, -3));
+  await button(page, 'Continue').click();
+  await expect(page.getByText('This link has expired or was already used.')).toBeVisible();
+  await expect(field(page, 'Invite link')).toHaveValue(url.slice(0, -3));
+
   await field(page, 'Invite link').fill(`Join us: ${url}`);
   await button(page, 'Continue').click();
   await expect(page.getByText('This email already has an account.')).toBeVisible();

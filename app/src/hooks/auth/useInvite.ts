@@ -8,16 +8,19 @@ import { authCalls } from '@/services/accounts/authCalls';
 
 import { useServerAddress } from './useServerAddress';
 
-const pastedLinkSchema = object({ link: textField(2000).required() });
+/** Named as the server names it, so that its refusal lands beside the field. */
+const pastedLinkSchema = object({ code: textField(2000).required() });
 
 /** A whole link also tells a phone which server it is for. */
 export function usePastedInvite(onCode: (code: string) => void) {
   const server = useServerAddress();
-  const form = useServerForm(pastedLinkSchema, { link: '' }, async ({ link }) => {
+  const form = useServerForm(pastedLinkSchema, { code: '' }, async ({ code: link }) => {
     const address = /https?:\/\/\S+/.exec(link)?.[0];
-    if (await server.apply(address)) onCode(codeIn(link));
+    if (!(await server.apply(address))) return;
+    await authCalls.previewInvite(codeIn(link));
+    onCode(codeIn(link));
   });
-  return { ...form, failure: server.error };
+  return { ...form, failure: server.error ?? form.failure };
 }
 
 export function useInvite(code: string) {

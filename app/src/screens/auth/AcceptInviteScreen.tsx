@@ -7,7 +7,7 @@ import { Banner, FormText, ListRow, Panel, SkeletonList } from '@/components/com
 import type { ScreenProps } from '@/constants/routes';
 import { useInvite, usePastedInvite } from '@/hooks/auth/useInvite';
 import { useWords } from '@/i18n';
-import { describeError } from '@/services/api';
+import { ApiFailure, describeError } from '@/services/api';
 
 export function AcceptInviteScreen({ route, navigation }: ScreenProps<'AcceptInvite'>) {
   const { t } = useWords();
@@ -31,7 +31,7 @@ function PasteForm({ onCode }: { onCode: (code: string) => void }) {
     <>
       <FormText
         control={form.control}
-        name="link"
+        name="code"
         label={t('auth.inviteLink')}
         hint={t('auth.inviteLinkHint')}
         inputMode="url"
@@ -49,8 +49,15 @@ function InviteForm({ code }: { code: string }) {
   const { preview, form } = useInvite(code);
   if (preview.isPending) return <SkeletonList count={2} />;
   if (preview.isError) {
-    const action = { label: t('common.retry'), onPress: () => void preview.refetch() };
-    return <Banner tone="danger" message={describeError(preview.error)} action={action} />;
+    const isDead = preview.error instanceof ApiFailure && preview.error.status === 400;
+    const retry = { label: t('common.retry'), onPress: () => void preview.refetch() };
+    return (
+      <Banner
+        tone="danger"
+        message={describeError(preview.error)}
+        action={isDead ? undefined : retry}
+      />
+    );
   }
 
   const { clinicName, email, role, hasAccount } = preview.data;
