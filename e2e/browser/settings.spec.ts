@@ -77,6 +77,20 @@ test('an admin invites someone, copies the link and cancels it', async ({ page, 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('/app/invite?code=');
   await checkScreen(page, 'invite-ready');
 
+  // The link is shown only once, so sharing it must not take the page away.
+  await page.evaluate(() => {
+    window.opened = [];
+    window.open = address => void window.opened.push(decodeURIComponent(address));
+  });
+  await button(page, 'Email').click();
+  await button(page, 'WhatsApp').click();
+  await expect
+    .poll(() => page.evaluate(() => window.opened))
+    .toEqual([
+      expect.stringMatching(/^mailto:rita@example.com\?subject=Join.*\n.*invite\?code=/),
+      expect.stringMatching(/^https:\/\/wa.me\/\?text=Join.*\n.*invite\?code=/),
+    ]);
+
   await button(page, 'Back').click();
   await button(page, 'Cancel the invite to Rita Souza').click();
   await expect(heading(page, 'Invited')).toBeHidden();
@@ -199,6 +213,76 @@ test('Privacy exports one person’s data, then erases it', async ({ page, clini
   await expect(page.getByText('Try part of the name or phone.')).toBeVisible();
   const { leads } = (await clinic.admin.get('/leads')).body;
   expect(leads.map(({ name }) => name)).toEqual(['Ana Teste']);
+});
+
+test('Privacy finds a deleted lead, exports it and erases it', async ({ page, clinic }) => {
+  const person = { name: 'Inês Araújo', phone: '31988887777', notes: 'Prefers mornings' };
+  const { id } = (await clinic.admin.post('/leads', person)).body.lead;
+  await clinic.admin.delete(`/leads/${id}`);
+  await signIn(page, clinic.admin, 'settings/privacy');
+
+  await page.context().setOffline(true);
+  await page.getByLabel('Search by name or phone').fill('ines');
+  await expect(page.getByText('Deleted leads were not searched.')).toBeVisible();
+  await page.context().setOffline(false);
+  await page.getByLabel('Search by name or phone').fill('98888');
+  await row(page, /Inês Araújo.*Deleted/).click();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Export personal data').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(person.notes);
+  await checkScreen(page, 'deleted-person');
+
+  await button(page, 'Erase personal data').click();
+  await button(page, 'Erase').click();
+  await expect(page.getByText('Try part of the name or phone.')).toBeVisible();
+  await expect(page.getByText('Inês')).toHaveCount(0);
+  expect((await clinic.admin.get(`/leads/${id}/personal-data`)).status).toBe(404);
+});
+
+test('a save keeps what another admin changed meanwhile', async ({ page, clinic }) => {
+  await clinic.admin.patch('/clinic', { lossReasons: ['Price'] });
+  const changeFirst = changes =>
+    page.route(
+      url => url.pathname.startsWith('/clinic'),
+      route => clinic.admin.patch('/clinic', changes).then(() => route.continue()),
+      { times: 1 }
+    );
+  await signIn(page, clinic.admin, 'settings/loss-reasons');
+  await changeFirst({ lossReasons: ['Price', 'Theirs'] });
+  await button(page, 'Add reason').click();
+  await saveName(page, 'Mine');
+
+  await button(page, 'Back').click();
+  await row(page, 'Name and time zone').click();
+  await changeFirst({ timeZone: 'America/Manaus' });
+  await field(page, 'Clinic name').fill('Imagem Norte');
+  await button(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await clinic.admin.get('/clinic')).body.clinic)
+    .toMatchObject({
+      name: 'Imagem Norte',
+      timeZone: 'America/Manaus',
+      lossReasons: ['Price', 'Theirs', 'Mine'],
+    });
+});
+
+test('a slow save does not close the sheet that was opened after it', async ({ page, clinic }) => {
+  await signIn(page, clinic.admin, 'settings/exams');
+  const request = new Promise(resolve => void page.route('/exams', resolve, { times: 1 }));
+  await button(page, 'Add exam').click();
+  await submitName(page, 'Mamografia');
+  const held = await request;
+  await button(sheet(page), 'Close').click();
+  await button(sheet(page), 'Discard').click();
+  await button(page, 'Add exam').click();
+  await field(page, 'Name').fill('Tomografia');
+
+  await held.continue();
+  await expect(page.getByText('Saved')).toBeVisible();
+  await button(sheet(page), 'Save').click();
+  await expect(button(page, 'Rename Tomografia')).toBeVisible();
 });
 
 for (const { colorScheme, locale, width, back, rows } of [

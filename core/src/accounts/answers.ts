@@ -1,4 +1,4 @@
-import type { Instant, Membership, Role } from '../model';
+import type { Instant, Lead, Membership, Role } from '../model';
 
 export const SOCIAL_PROVIDERS = ['google', 'apple'] as const;
 export type SocialProvider = (typeof SOCIAL_PROVIDERS)[number];
@@ -43,4 +43,11 @@ export interface InvitePreview {
   role: Role;
   /** The email has an account from another clinic, so the invite needs that account's password. */
   hasAccount: boolean;
+}
+
+/** Enough to tell whose data a request is about. A deleted lead is held until its purge. */
+export type HeldPerson = Pick<Lead, 'id' | 'name' | 'phone' | 'deleted' | 'createdAt'>;
+
+export interface PeopleAnswer {
+  people: HeldPerson[];
 }

@@ -14,21 +14,19 @@ const timeZoneField = () =>
     name => typeof name !== 'string' || isTimeZone(name)
   );
 
-const hasRepeats = (texts: unknown[]) =>
+export const hasRepeats = (texts: unknown[]): boolean =>
   new Set(texts.map(text => (typeof text === 'string' ? foldText(text) : text))).size <
   texts.length;
 
 const lossReasonField = () => nameField(LIMITS.lossReason).required();
 
-/** One loss reason that is to stand beside the others. */
-export const lossReasonSchema = (others: string[]) =>
-  object({
-    name: lossReasonField().test(
-      'distinct',
-      problem('loss_reason_repeated'),
-      name => !hasRepeats([...others, name])
-    ),
-  });
+export const lossReasonSchema = object({ name: lossReasonField() });
+
+/** `name` alone adds a reason, `replaces` alone removes one, and both rename it. */
+export const lossReasonEditBody = object({
+  name: nameField(LIMITS.lossReason),
+  replaces: nameField(LIMITS.lossReason),
+});
 
 export const newClinicBody = object({
   name: nameField().required(),
@@ -73,6 +71,9 @@ export const memberChangesBody = object({
   reassignTo: idField(),
 });
 
+/** Words of a name, digits of a phone, or both. */
+export const personSearchBody = object({ text: nameField(LIMITS.name).required() });
+
 export const newExamBody = object({ name: nameField(LIMITS.examName).required() });
 
 export const examChangesBody = object({ name: nameField(LIMITS.examName), archived: flagField() });
@@ -80,6 +81,7 @@ export const examChangesBody = object({ name: nameField(LIMITS.examName), archiv
 export type NewClinicInput = InferType<typeof newClinicBody>;
 export type FirstClinicInput = InferType<typeof firstClinicBody>;
 export type ClinicChanges = Partial<InferType<typeof clinicChangesBody>>;
+export type LossReasonEdit = Partial<InferType<typeof lossReasonEditBody>>;
 export type InviteInput = InferType<typeof inviteBody>;
 export type MemberChanges = Partial<InferType<typeof memberChangesBody>>;
 export type ExamChanges = Partial<InferType<typeof examChangesBody>>;

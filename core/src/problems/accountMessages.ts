@@ -40,6 +40,10 @@ export const accountMessages = {
   ],
   loss_reasons_empty: ['Keep at least one loss reason.', 'Mantenha ao menos um motivo de perda.'],
   loss_reason_repeated: ['This reason is already on the list.', 'Este motivo já está na lista.'],
+  loss_reason_gone: [
+    'Another admin has just renamed or removed this reason.',
+    'Outro administrador acabou de renomear ou remover este motivo.',
+  ],
   time_zone_unknown: [
     'Use a time zone name, such as America/Sao_Paulo.',
     'Use o nome de um fuso horário, como America/Sao_Paulo.',

@@ -21,6 +21,7 @@ export async function furnishedClinic(server) {
   const { exam } = (await admin.post('/exams', { name: secret })).body;
   const lead = await addLead(admin, { name: secret });
   const otherLead = await addLead(admin, { name: secret });
+  await admin.delete(`/leads/${(await addLead(admin, { name: secret })).id}`);
   await admin.post(`/leads/${lead.id}/interactions`, { type: 'note', text: secret });
   await admin.post('/invites', { name: secret, email: `${secret}@example.com`, role: 'staff' });
   const ids = {
@@ -93,12 +94,15 @@ export const routeCases = ({ lead, otherLead, ids }) => ({
   'GET /invites': { access: 'admin' },
   'DELETE /invites/:id': { access: 'admin' },
   'PATCH /clinic': { access: 'admin', body: { name: 'Clinic' } },
+  'PATCH /clinic/loss-reasons': { access: 'admin', body: { name: 'Too far' } },
   'PATCH /members/:id': { access: 'admin', body: { role: 'admin' } },
   'POST /members/:id/password-reset': { access: 'admin' },
   'POST /exams': { access: 'admin', body: { name: 'MRI' } },
   'PATCH /exams/:id': { access: 'admin', body: { archived: true } },
   'DELETE /exams/:id': { access: 'admin' },
   'POST /leads/:id/merge': { access: 'admin', body: { version: 1, fromLeadId: otherLead.id } },
+  'POST /leads/find-hidden': { access: 'admin', body: { text: 'secret' } },
+  'GET /leads/:id/person': { access: 'admin' },
   'GET /leads/:id/personal-data': { access: 'admin' },
   'POST /leads/:id/erase': { access: 'admin' },
   'POST /import': { access: 'admin', body: spreadsheet() },
@@ -118,7 +122,7 @@ export const routeCases = ({ lead, otherLead, ids }) => ({
   'GET /operator/clinics': { access: 'operator' },
   'PATCH /operator/clinics/:id': { access: 'operator', body: { subscriptionStatus: 'active' } },
   'POST /operator/password-resets': { access: 'operator', body: { email } },
-  'POST /operator/clinics/:id/leads/find': { access: 'operator', body: { phone: lead.phone } },
+  'POST /operator/clinics/:id/leads/find': { access: 'operator', body: { text: lead.phone } },
   'GET /operator/clinics/:id/leads/:leadId/personal-data': { access: 'operator' },
   'POST /operator/clinics/:id/leads/:leadId/erase': { access: 'operator' },
 });

@@ -1,10 +1,11 @@
-import { clinicChangesBody, firstClinicBody } from '@clinic-crm/core/accounts';
+import { clinicChangesBody, firstClinicBody, lossReasonEditBody } from '@clinic-crm/core/accounts';
 
 import { signInAs, tokenShape } from '../accounts/credentials';
 import { defineRoute, type RouteGroup } from '../http/route';
 import { clinicShape, objectShape } from '../http/shapes';
 
 import { examRoutes } from './examRoutes';
+import { editLossReasons } from './lossReasons';
 import { memberRoutes } from './memberRoutes';
 import { operatorRoutes } from './operatorRoutes';
 import { openFirstClinic } from './setup';
@@ -53,6 +54,22 @@ export const clinicRoutes: RouteGroup = services => [
           .update('clinics', { name, timeZone, lossReasons: JSON.stringify(lossReasons) })
           .execute();
         return tx.directory();
+      }),
+  }),
+  defineRoute({
+    method: 'PATCH',
+    url: '/clinic/loss-reasons',
+    summary: 'Add (name), remove (replaces) or rename (both) one loss reason',
+    access: 'admin',
+    body: lossReasonEditBody,
+    answer: clinicAnswer,
+    handle: ({ store, body }) =>
+      store.writeOnce({
+        run: async tx => {
+          await editLossReasons(tx, body);
+          return { receipt: null, answer: await tx.directory() };
+        },
+        replay: reader => reader.directory(),
       }),
   }),
   ...[memberRoutes, examRoutes, operatorRoutes].flatMap(group => group(services)),

@@ -7,7 +7,6 @@ import type {
   Member,
   Reminder,
 } from '@clinic-crm/core/model';
-import { Refusal } from '@clinic-crm/core/problems';
 
 import type { ClinicReader } from '../db/clinicStore';
 import {
@@ -21,9 +20,11 @@ import {
   TEXT,
 } from '../http/shapes';
 import { PATIENT_TABLES } from '../leads/deletion';
-import { leadsWithIds, remindersOfLead, toInteraction } from '../leads/leadStore';
+import { remindersOfLead, toInteraction } from '../leads/leadStore';
 import { mergedInto } from '../leads/merge';
 import { leadTables } from '../leads/tables';
+
+import { heldLead } from './people';
 
 interface PersonalData {
   exportedAt: Instant;
@@ -61,14 +62,13 @@ async function otherRecords(reader: ClinicReader, leadId: string) {
   return records;
 }
 
-/** Everything held on one person. A deleted lead is still held until its purge. */
+/** Everything held on one person. */
 export async function personalDataOf(
   reader: ClinicReader,
   leadId: string,
   exportedAt: Instant
 ): Promise<PersonalData> {
-  const [lead] = await leadsWithIds(reader, [leadId]);
-  if (!lead) throw new Refusal(404, 'lead_not_found');
+  const lead = await heldLead(reader, leadId);
   const { clinic, members, exams } = await reader.directory();
   const history = await reader
     .select('interactions')

@@ -1,12 +1,13 @@
-import { checkDuplicateBody, idField } from '@clinic-crm/core/schemas';
+import { personSearchBody } from '@clinic-crm/core/accounts';
+import { idField } from '@clinic-crm/core/schemas';
 
 import type { ClinicStore } from '../db/clinicStore';
 import { defineRoute, idParams, type RouteGroup } from '../http/route';
-import { listOf, objectShape, TEXT } from '../http/shapes';
-import { findDuplicates } from '../leads/leadStore';
+import { objectShape } from '../http/shapes';
 import { logExport } from '../reports/exportLog';
 
 import { erasePatient } from './erasure';
+import { findPeople, heldLead, peopleShape, personShape } from './people';
 import { personalDataOf, personalDataShape } from './personalData';
 
 const clinicLeadParams = idParams.shape({ leadId: idField().required() });
@@ -22,6 +23,24 @@ function exportPersonalData(store: ClinicStore, leadId: string, memberId: string
 
 /** A patient's rights outlast the clinic's subscription, so the operator has each route too. */
 export const privacyRoutes: RouteGroup = services => [
+  defineRoute({
+    method: 'POST',
+    url: '/leads/find-hidden',
+    summary: 'Find people whom the feeds do not show: deleted leads, and numbers merged away',
+    access: 'admin',
+    body: personSearchBody,
+    answer: peopleShape,
+    handle: ({ store, body }) => findPeople(store, body.text, 'hidden'),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/leads/:id/person',
+    summary: 'Name the person behind a lead, deleted or not',
+    access: 'admin',
+    params: idParams,
+    answer: objectShape({ person: personShape }),
+    handle: async ({ store, params }) => ({ person: await heldLead(store, params.id) }),
+  }),
   defineRoute({
     method: 'GET',
     url: '/leads/:id/personal-data',
@@ -43,16 +62,12 @@ export const privacyRoutes: RouteGroup = services => [
   defineRoute({
     method: 'POST',
     url: '/operator/clinics/:id/leads/find',
-    summary: "Find a person's leads in a clinic by their phone",
+    summary: "Find a person's leads in a clinic by name or phone, deleted ones included",
     access: 'operator',
     params: idParams,
-    body: checkDuplicateBody,
-    answer: objectShape({
-      matches: listOf(objectShape({ id: TEXT, name: TEXT, createdAt: TEXT })),
-    }),
-    handle: async ({ storeOf, params, body }) => ({
-      matches: await findDuplicates(storeOf(params.id), body),
-    }),
+    body: personSearchBody,
+    answer: peopleShape,
+    handle: ({ storeOf, params, body }) => findPeople(storeOf(params.id), body.text, 'all'),
   }),
   defineRoute({
     method: 'GET',

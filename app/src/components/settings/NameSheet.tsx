@@ -10,6 +10,7 @@ interface NameSheetProps {
   name?: string;
   schema: typeof newExamBody;
   onSave: (name: string) => Promise<void>;
+  /** A slow save calls it late, when another sheet may have taken this one's place. */
   onClose: () => void;
 }
 
@@ -18,7 +19,7 @@ export function NameSheet({ title, name = '', schema, onSave, onClose }: NameShe
   const { t } = useWords();
   const form = useServerForm(schema, { name }, values => onSave(values.name).then(onClose));
   return (
-    <BottomSheet visible title={title} dirty={form.unsaved} onClose={onClose}>
+    <BottomSheet visible title={title} dirty={form.unsaved || form.busy} onClose={onClose}>
       <FormText
         control={form.control}
         name="name"

@@ -1,5 +1,6 @@
-import { clinicChangesBody, lossReasonSchema } from '@clinic-crm/core/accounts';
+import { clinicChangesBody, type ClinicChanges } from '@clinic-crm/core/accounts';
 import { LIMITS, type Exam } from '@clinic-crm/core/model';
+import { useState } from 'react';
 
 import { useAction } from '@/hooks/forms/useAction';
 import { useServerForm } from '@/hooks/forms/useServerForm';
@@ -26,26 +27,26 @@ export function useExamCatalog() {
 export function useLossReasons() {
   const reasons = useDirectory().clinic.lossReasons;
   const save = useSaving();
-  const saveList = (lossReasons: string[]) => save(settingsCalls.changeClinic({ lossReasons }));
-  const without = (reason: string | undefined) => reasons.filter(each => each !== reason);
   return {
     reasons,
     canAdd: reasons.length < LIMITS.lossReasons,
-    schemaFor: (reason: string | undefined) => lossReasonSchema(without(reason)),
-    saveName: (reason: string | undefined, name: string) =>
-      saveList(
-        reason !== undefined && reasons.includes(reason)
-          ? reasons.map(each => (each === reason ? name : each))
-          : [...reasons, name]
-      ),
-    remove: useAction((reason: string) => saveList(without(reason))),
+    saveName: (replaces: string | undefined, name: string) =>
+      save(settingsCalls.editLossReasons({ replaces, name })),
+    remove: useAction((replaces: string) => save(settingsCalls.editLossReasons({ replaces }))),
   };
 }
 
+/** Sends only the fields that were edited here, since another admin may have changed the rest. */
 export function useClinicDetails() {
   const { name, timeZone } = useDirectory().clinic;
   const save = useSaving();
-  return useServerForm(clinicChangesBody.omit(['lossReasons']), { name, timeZone }, changes =>
-    save(settingsCalls.changeClinic(changes))
-  );
+  const [shown, setShown] = useState<ClinicChanges>({ name, timeZone });
+  return useServerForm(clinicChangesBody.omit(['lossReasons']), shown, async typed => {
+    const ifEdited = (field: keyof typeof typed) =>
+      typed[field] === shown[field] ? undefined : typed[field];
+    await save(
+      settingsCalls.changeClinic({ name: ifEdited('name'), timeZone: ifEdited('timeZone') })
+    );
+    setShown(typed);
+  });
 }

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { useAction } from '@/hooks/forms/useAction';
 import { translate } from '@/i18n';
@@ -8,7 +8,8 @@ import { translate } from '@/i18n';
 export function useLinkSharing(url: string, email: string, subject: string) {
   const text = encodeURIComponent(`${subject}\n${url}`);
   const copy = useAction(() => setStringAsync(url));
-  const open = useAction((address: string) => openURL(address));
+  // On the web, Expo's own `openURL` would replace the page, and with it a link shown only once.
+  const open = useAction((address: string) => Linking.openURL(address));
   const mailbox = encodeURIComponent(email).replace('%40', '@');
   return {
     copy: () => copy.run(),

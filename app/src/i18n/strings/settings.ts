@@ -118,8 +118,18 @@ export const settingsStrings = {
   findPerson: ['Search by name or phone', 'Buscar por nome ou telefone'],
   nobodyFound: ['Nobody found', 'Ninguém encontrado'],
   nobodyFoundMessage: [
-    'Try part of the name or phone. Deleted leads are purged after 30 days.',
-    'Tente parte do nome ou do telefone. Leads excluídos são eliminados após 30 dias.',
+    'Try part of the name or phone. The search includes leads deleted in the last 30 days.',
+    'Tente parte do nome ou do telefone. A busca inclui os leads excluídos nos últimos 30 dias.',
+  ],
+  deleted: ['Deleted', 'Excluído'],
+  hadNumber: ['Also had this number', 'Também tinha este número'],
+  deletedUnsearched: [
+    'Deleted leads were not searched.',
+    'A busca não incluiu os leads excluídos.',
+  ],
+  deletedHint: [
+    'This lead was deleted. The server keeps its data for 30 days, unless you erase it now.',
+    'Este lead foi excluído. O servidor guarda os dados por 30 dias, a menos que você os apague agora.',
   ],
   exportData: ['Export personal data', 'Exportar dados pessoais'],
   exportDataHint: [

@@ -63,7 +63,7 @@ export function ExamsScreen() {
           name={naming.exam?.name}
           schema={newExamBody}
           onSave={name => saveName(naming.exam, name)}
-          onClose={() => setNaming(undefined)}
+          onClose={() => setNaming(open => (open === naming ? undefined : open))}
         />
       )}
     </SettingsPage>

@@ -1,3 +1,4 @@
+import { lossReasonSchema } from '@clinic-crm/core/accounts';
 import { useState } from 'react';
 
 import { FailureBanner } from '@/components/auth/SubmitButton';
@@ -10,16 +11,13 @@ import { useWords } from '@/i18n';
 
 export function LossReasonsScreen() {
   const { t } = useWords();
-  const { reasons, canAdd, schemaFor, saveName, remove } = useLossReasons();
+  const { reasons, canAdd, saveName, remove } = useLossReasons();
   const [naming, setNaming] = useState<{ reason?: string }>();
   const removal = (name: string) =>
     ({
       icon: 'trash-outline',
       label: t('settings.remove', { name }),
-      // Each save sends the whole list, so a second must start from the first one's result.
-      onPress: () => {
-        if (!remove.busy) remove.run(name);
-      },
+      onPress: () => remove.run(name),
     }) as const;
 
   return (
@@ -52,9 +50,9 @@ export function LossReasonsScreen() {
         <NameSheet
           title={t(naming.reason ? 'settings.renameReason' : 'settings.addReason')}
           name={naming.reason}
-          schema={schemaFor(naming.reason)}
+          schema={lossReasonSchema}
           onSave={name => saveName(naming.reason, name)}
-          onClose={() => setNaming(undefined)}
+          onClose={() => setNaming(open => (open === naming ? undefined : open))}
         />
       )}
     </SettingsPage>

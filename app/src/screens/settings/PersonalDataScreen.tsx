@@ -5,7 +5,9 @@ import { FailureBanner } from '@/components/auth/SubmitButton';
 import {
   ActionButton,
   AppText,
+  Banner,
   ConfirmSheet,
+  FailureMessage,
   Panel,
   SkeletonList,
   StateMessage,
@@ -17,23 +19,29 @@ import { useWords } from '@/i18n';
 
 export function PersonalDataScreen({ route, navigation }: ScreenProps<'PersonalData'>) {
   const { t } = useWords();
-  const { lead, exportData, erase } = usePersonalData(route.params.leadId, () =>
+  const { person, failure, retry, exportData, erase } = usePersonalData(route.params.leadId, () =>
     navigation.goBack()
   );
   const [erasing, setErasing] = useState(false);
-  if (!lead) {
+  if (!person) {
+    const whileUnread = failure ? (
+      <FailureMessage message={failure} onRetry={retry} />
+    ) : (
+      <SkeletonList count={2} />
+    );
     return (
       <SettingsPage title={t('settings.privacy')}>
-        {lead === null ? (
+        {person === null ? (
           <StateMessage icon="person-outline" title={t('settings.nobodyFound')} />
         ) : (
-          <SkeletonList count={2} />
+          whileUnread
         )}
       </SettingsPage>
     );
   }
   return (
-    <SettingsPage title={lead.name} subtitle={lead.phone ? formatPhone(lead.phone) : undefined}>
+    <SettingsPage title={person.name} subtitle={formatPhone(person.phone) || undefined}>
+      {person.deleted && <Banner message={t('settings.deletedHint')} />}
       <Panel>
         <AppText tone="muted">{t('settings.exportDataHint')}</AppText>
         <FailureBanner message={exportData.failure} />
@@ -56,7 +64,7 @@ export function PersonalDataScreen({ route, navigation }: ScreenProps<'PersonalD
       <ConfirmSheet
         visible={erasing}
         destructive
-        title={t('settings.eraseTitle', { name: lead.name })}
+        title={t('settings.eraseTitle', { name: person.name })}
         message={t('settings.eraseMessage')}
         confirmLabel={t('settings.erase')}
         busy={erase.busy}

@@ -2,10 +2,13 @@ import type {
   ChangePasswordInput,
   ClinicChanges,
   ExamChanges,
+  HeldPerson,
   InviteInput,
   InvitesAnswer,
+  LossReasonEdit,
   MeAnswer,
   MemberChanges,
+  PeopleAnswer,
   SingleUseLink,
 } from '@clinic-crm/core/accounts';
 
@@ -28,7 +31,10 @@ export const settingsCalls = {
   addExam: (name: string) => api.post('/exams', { name }),
   changeExam: (id: string, changes: ExamChanges) => api.patch(`/exams/${id}`, changes),
   changeClinic: (changes: ClinicChanges) => api.patch('/clinic', changes),
+  editLossReasons: (edit: LossReasonEdit) => api.patch('/clinic/loss-reasons', edit),
 
+  hiddenPeople: (text: string) => answerOf(api.post<PeopleAnswer>('/leads/find-hidden', { text })),
+  person: (leadId: string) => answerOf(api.get<{ person: HeldPerson }>(`/leads/${leadId}/person`)),
   personalData: (leadId: string) => answerOf(api.get<object>(`/leads/${leadId}/personal-data`)),
   erase: (leadId: string) => api.post(`/leads/${leadId}/erase`, {}),
 };

@@ -1,3 +1,4 @@
+import { LIMITS } from '@clinic-crm/core/model';
 import { expect, test } from 'vitest';
 
 import {
@@ -93,6 +94,41 @@ onEachEngine('clinics', kit => {
     const { admin } = await kit.server.addClinic();
     const { body } = await admin.patch('/clinic', changes);
     expect(Object.keys(body.error.fields)).toEqual(Object.keys(changes));
+  });
+
+  test('two admins who edit the loss reasons at once keep each other’s change', async () => {
+    const { admin, addMember } = await kit.server.addClinic();
+    const other = await addMember({ role: 'admin' });
+    await admin.patch('/clinic', { lossReasons: ['Price', 'Far', 'Other'] });
+    const edit = (client, change, headers) => client.patch('/clinic/loss-reasons', change, headers);
+    await Promise.all([
+      edit(admin, { replaces: 'Price', name: 'Cost' }),
+      edit(other, { name: 'Slow' }, { 'idempotency-key': 'once' }),
+      edit(other, { replaces: 'Far' }),
+    ]);
+
+    expect((await edit(other, { name: 'Slow' }, { 'idempotency-key': 'once' })).status).toBe(200);
+    expect(outcome(await edit(other, { replaces: 'Price', name: 'Dear' }))).toEqual([
+      409,
+      'loss_reason_gone',
+    ]);
+    expect((await edit(other, { name: 'COST' })).body.error.fields).toEqual({
+      name: 'This reason is already on the list.',
+    });
+    expect((await admin.get('/clinic')).body.clinic.lossReasons).toEqual(['Cost', 'Other', 'Slow']);
+  });
+
+  test('an edit leaves the loss reasons neither empty nor past their limit', async () => {
+    const { admin } = await kit.server.addClinic();
+    async function refusalOf(lossReasons, change) {
+      await admin.patch('/clinic', { lossReasons });
+      return outcome(await admin.patch('/clinic/loss-reasons', change));
+    }
+    const full = Array.from({ length: LIMITS.lossReasons }, (_, index) => `Reason ${index}`);
+
+    expect(await refusalOf(['Far'], { replaces: 'Far' })).toEqual([409, 'loss_reasons_empty']);
+    expect(await refusalOf(full, { name: 'More' })).toEqual([400, 'too_many']);
+    expect(await refusalOf(['Far'], {})).toEqual([400, 'required']);
   });
 
   test('exam names are unique in a clinic, whatever the case or accents', async () => {

@@ -110,16 +110,49 @@ onEachEngine('privacy', kit => {
   test('lets the operator find, export and erase for a clinic that has lapsed', async () => {
     const { admin, clinicId, store } = await kit.server.addClinic();
     const { operator } = kit.server;
-    const { id, phone } = await addLead(admin);
+    const { id, phone } = await addLead(admin, { name: 'Inês Araújo' });
+    await addLead(admin, { name: 'Somebody Else' });
+    const gone = await addLead(admin, { name: 'Inês Prado' });
+    await admin.delete(`/leads/${gone.id}`);
     const clinic = `/operator/clinics/${clinicId}`;
     await operator.patch(clinic, { subscriptionStatus: 'inactive' });
 
-    expect((await operator.post(`${clinic}/leads/find`, { phone })).body.matches).toMatchObject([
-      { id },
-    ]);
+    const find = async text => (await operator.post(`${clinic}/leads/find`, { text })).body.people;
+
+    expect(await find(phone)).toMatchObject([{ id, deleted: false }]);
+    expect(await find(gone.phone)).toMatchObject([{ id: gone.id, deleted: true }]);
+    expect(await find('ines')).toHaveLength(2);
     expect((await operator.get(`${clinic}/leads/${id}/personal-data`)).body.lead.phone).toBe(phone);
     expect((await operator.post(`${clinic}/leads/${id}/erase`)).status).toBe(204);
-    expect(await store.select('leads').select('id').execute()).toEqual([]);
+    expect(await store.select('leads').select('id').where('id', '=', id).execute()).toEqual([]);
+  });
+
+  test('finds a deleted lead for an admin, and erases it at once', async () => {
+    const { admin } = await kit.server.addClinic();
+    const { id } = await addLead(admin, { name: 'Úrsula D’Ávila', phone: '11973737373' });
+    await addLead(admin, { name: 'Úrsula Present' });
+    await admin.delete(`/leads/${id}`);
+    const find = async text => (await admin.post('/leads/find-hidden', { text })).body.people;
+
+    for (const text of ['ursula', "d'avila URS", '(11) 7373-7373', '7373', 'ursula 97373']) {
+      expect(await find(text), text).toMatchObject([{ id, deleted: true }]);
+    }
+    for (const text of ['ursula present', '7474', '-']) expect(await find(text), text).toEqual([]);
+    expect((await admin.get(`/leads/${id}/person`)).body.person.phone).toBe('+5511973737373');
+
+    await admin.post(`/leads/${id}/erase`);
+    expect(await find('ursula')).toEqual([]);
+    expect((await admin.get(`/leads/${id}/person`)).status).toBe(404);
+    expect(await everythingKept(kit.server)).not.toContain('73737373');
+  });
+
+  test('finds the lead that took over a merged one’s number', async () => {
+    const { admin } = await kit.server.addClinic();
+    const [kept, absorbed] = [await addLead(admin), await addLead(admin)];
+    await admin.post(`/leads/${kept.id}/merge`, { version: 1, fromLeadId: absorbed.id });
+
+    const { body } = await admin.post('/leads/find-hidden', { text: absorbed.phone });
+    expect(body.people).toMatchObject([{ id: kept.id, deleted: false }]);
   });
 
   test('purges a deleted lead after 30 days, and still reports it as deleted', async () => {
