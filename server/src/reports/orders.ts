@@ -6,7 +6,7 @@ import { zoneOf, type Period } from '@clinic-crm/core/time';
 import type { ClinicReader } from '../db/clinicStore';
 import type { Caller, MemberGrant } from '../http/route';
 
-import type { ReportOrder } from './model/cover';
+import { isTimeless, type ReportOrder } from './model/cover';
 
 /** Staff get their own summary and nothing else. */
 function permittedOwner({ report, ownerId }: ReportScope, { role, memberId }: Caller) {
@@ -31,7 +31,7 @@ async function earliestTime(store: ClinicReader, { report }: ReportScope) {
 }
 
 /** An open start is the day of the first row, and an open end is today. */
-function closedPeriod({ from, to }: ReportScope, firstDay: Day, today: Day): Period {
+function closedPeriod({ from, to }: Partial<Period>, firstDay: Day, today: Day): Period {
   const last = to ?? (from !== undefined && from > today ? from : today);
   return { from: from ?? (firstDay < last ? firstDay : last), to: last };
 }
@@ -46,10 +46,14 @@ export async function orderOf(
   const ownerId = permittedOwner(query, caller);
   const { timeZone } = (await store.directory()).clinic;
   const { dayOf } = zoneOf(timeZone);
-  const earliest = query.from === undefined ? await earliestTime(store, query) : undefined;
+  // The file's name and its line in the log must not claim a period that its rows are outside of.
+  const asked: Partial<Period> = isTimeless(segment) ? {} : query;
+  const isFromStart = asked.from === undefined;
+  const earliest = isFromStart ? await earliestTime(store, query) : undefined;
   return {
     report,
-    period: closedPeriod(query, dayOf(earliest ?? now), dayOf(now)),
+    period: closedPeriod(asked, dayOf(earliest ?? now), dayOf(now)),
+    isFromStart,
     filters: { ownerId, source, examId, imported },
     segment,
     columns: query.columns?.split(','),

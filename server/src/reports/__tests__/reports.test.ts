@@ -125,6 +125,20 @@ onEachEngine('reports', kit => {
     }
   });
 
+  test('a list that ignores the period is not named or logged after one', async () => {
+    const { admin } = await kit.server.addClinic();
+    kit.server.clock.set('2026-04-10T15:00:00Z');
+    await addLead(admin, { at: '2026-01-05T12:00:00Z' });
+    const query = { report: 'leads', segment: 'stalled', ...MARCH };
+    const covered = { rows: 1, from: '2026-01-05', to: '2026-04-10' };
+
+    expect(await countOf(admin, query)).toEqual(covered);
+    const { headers } = await getReport(admin, { ...query, format: 'csv' });
+    expect(headers.get('content-disposition')).toContain('leads_2026-01-05_2026-04-10.csv');
+    expect((await admin.get('/reports/log')).body.entries).toMatchObject([covered]);
+    kit.server.clock.reset();
+  });
+
   test('deleted and erased leads never appear, and a merged one’s history follows', async () => {
     const { admin } = await kit.server.addClinic();
     const leads = {};

@@ -25,7 +25,13 @@ export interface ReportOrder extends SummaryQuery {
   segment?: string;
   columns?: string[];
   outsiders?: boolean;
+  /** Nothing comes before the period, so there is none to compare it with. */
+  isFromStart: boolean;
 }
+
+/** Whether these are the leads behind a figure that counts as of now, whatever the period. */
+export const isTimeless = (segment?: string): boolean =>
+  segment !== undefined && isSegment(segment) && ignoresPeriod(segment);
 
 /** `rowCount` is given for a list. */
 export function coverOf(order: ReportOrder, directory: ClinicDirectory, rowCount?: number): Cover {
@@ -42,13 +48,12 @@ export function coverOf(order: ReportOrder, directory: ClinicDirectory, rowCount
     examId && names.exam(examId),
     imported !== undefined && (imported ? words.importedOnly : words.importedLeftOut),
   ];
-  const isTimeless = segment !== undefined && isSegment(segment) && ignoresPeriod(segment);
 
   return {
     title: words.title[order.report],
     language,
     clinicName: directory.clinic.name,
-    period: isTimeless ? words.anyPeriod : formatPeriod(order.period, language),
+    period: isTimeless(segment) ? words.anyPeriod : formatPeriod(order.period, language),
     filters: filters.filter(Boolean).join(' · '),
     facts: [
       ...(rowCount === undefined
