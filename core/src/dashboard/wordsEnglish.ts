@@ -75,7 +75,6 @@ export const englishWords = {
     reached: 'Reached',
     wentOn: 'Went on',
     stillOpen: 'Still open',
-    lostFrom: 'Lost from',
     member: 'Member',
     leads: 'Leads',
     done: 'Done',

@@ -74,7 +74,6 @@ export const portugueseWords: DashboardWords = {
     reached: 'Chegaram',
     wentOn: 'Avançaram',
     stillOpen: 'Em aberto',
-    lostFrom: 'Perdidos em',
     member: 'Membro',
     leads: 'Leads',
     done: 'Realizados',

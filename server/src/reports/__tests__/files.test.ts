@@ -10,29 +10,16 @@ import { LANGUAGES } from '@clinic-crm/core/model';
 import { formatPhone } from '@clinic-crm/core/phones';
 import { unguardCsvText } from '@clinic-crm/core/reports';
 import JSZip from 'jszip';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { generateLeads } from '../../../../bench/generator';
 import { addLead } from '../../testing/leadCalls';
-import { startTestServer } from '../../testing/testServer';
 
-import {
-  convertWithLibreOffice,
-  openPrinter,
-  readCsv,
-  readPdf,
-  readWithOpenpyxl,
-  SHOWN_CELLS,
-} from './readers';
+import { MARCH, NOW, openFileKit } from './fileKit';
+import { convertWithLibreOffice, readCsv, readPdf, readWithOpenpyxl, SHOWN_CELLS } from './readers';
 import { getReport, storeLeads } from './support';
 
-const NOW = '2026-04-10T15:00:00Z';
-const MARCH = { from: '2026-03-01', to: '2026-03-31' };
-
-const server = await startTestServer();
-const printer = await openPrinter();
-server.clock.set(NOW);
-afterAll(() => Promise.all([server.close(), printer.close()]));
+const { server, printer } = await openFileKit();
 
 const fileOf = async ({ admin }, report, format, more = {}) =>
   (await getReport(admin, { report, format, ...MARCH, ...more })).bytes;

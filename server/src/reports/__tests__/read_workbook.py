@@ -24,6 +24,8 @@ def described(sheet):
         "filter": sheet.auto_filter.ref,
         "printTitles": sheet.print_title_rows,
         "charts": [[series.val.numRef.f for series in chart.series] for chart in sheet._charts],
+        "chartCorners": [[chart.anchor._from.col, chart.anchor._from.row] for chart in sheet._charts],
+        "chartSteps": [chart.y_axis.majorUnit for chart in sheet._charts],
     }
 
 

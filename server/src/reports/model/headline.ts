@@ -11,7 +11,7 @@ import {
 } from '@clinic-crm/core/dashboard';
 import type { Language } from '@clinic-crm/core/model';
 
-import type { Fact, HeadlineCard, NumberKind, Row, Section } from './report';
+import type { Column, Fact, HeadlineCard, NumberKind, Row, Section } from './report';
 import { FILE_WORDS } from './words';
 
 type Reading = [kind: NumberKind, read: (headline: Headline) => number | null];
@@ -33,7 +33,7 @@ function worded({ text, direction, isGood }: FigureChange): HeadlineCard['change
   return { text, tone: isGood ? 'good' : 'bad' };
 }
 
-export function headlineSection(summary: Summary, language: Language): Section {
+export function headlineSection(summary: Summary, language: Language, compares: boolean): Section {
   const { figure, term } = DASHBOARD_WORDS[language];
   const words = FILE_WORDS[language];
   const figures = headlineFigures(summary, language);
@@ -48,28 +48,36 @@ export function headlineSection(summary: Summary, language: Language): Section {
     value,
     details: [
       ...(detail ? [detail] : []),
-      ...(previous === NO_FIGURE ? [] : [words.before(previous)]),
+      ...(key === 'created' && summary.imported > 0
+        ? [words.imported(formatCount(summary.imported, language))]
+        : []),
+      ...(compares && previous !== NO_FIGURE ? [words.before(previous)] : []),
     ],
-    change: change ? worded(change) : undefined,
+    change: compares && change ? worded(change) : undefined,
     share: key === 'conversionRate' ? (summary.conversionRate ?? 0) / 100 : undefined,
   });
 
+  const columns: Column[] = [
+    { title: words.figure, kind: 'text' },
+    { title: words.thisPeriod, kind: 'count' },
+  ];
+  if (compares) {
+    columns.push({ title: figure.previous, kind: 'count' }, { title: words.change, kind: 'text' });
+  }
+
   return {
     title: words.headline,
-    note: `${figure.previous}: ${formatPeriod(summary.previous.period, language)}.`,
-    columns: [
-      { title: words.figure, kind: 'text' },
-      { title: words.thisPeriod, kind: 'count' },
-      { title: figure.previous, kind: 'count' },
-      { title: words.change, kind: 'text' },
-    ],
+    note: compares
+      ? `${figure.previous}: ${formatPeriod(summary.previous.period, language)}.`
+      : words.sinceFirstLead,
+    columns,
     rows: [
       ...figures.map(({ key, change }) => row(figure[key], READINGS[key], change?.text)),
       row(term.converted, ['count', of => of.converted]),
       row(words.byWhatsApp, ['count', of => of.firstResponse.of]),
       row(term.answered, ['count', of => of.firstResponse.count]),
       [term.imported, summary.imported, null, ''],
-    ],
+    ].map(cells => cells.slice(0, columns.length)),
     chart: { kind: 'cards', cards: figures.map(card) },
   };
 }
@@ -96,10 +104,11 @@ export function attentionSection({ attention }: Summary, language: Language): Se
   };
 }
 
-export function definitionsOf(summary: Summary, language: Language): Fact[] {
+export function definitionsOf(summary: Summary, language: Language, compares: boolean): Fact[] {
   const { figure, counted } = DASHBOARD_WORDS[language];
   const headline = headlineFigures(summary, language).map(({ key }) => key);
-  return [...headline, 'previous' as const, ...ATTENTION, 'timeInStage' as const].map(key => ({
+  const previous = compares ? (['previous'] as const) : [];
+  return [...headline, ...previous, ...ATTENTION, 'timeInStage' as const].map(key => ({
     label: figure[key],
     value: counted[key],
   }));

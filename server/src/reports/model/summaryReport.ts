@@ -118,9 +118,7 @@ const lossReasons: SectionMaker = (summary, language, names) => {
     columns: [
       column(COLUMN_TITLES[language].lossReason, 'text'),
       column(term.leads),
-      ...lostFrom.map(stage =>
-        column(stage ? `${term.lostFrom}: ${names.lostFrom(stage)}` : names.lostFrom(stage))
-      ),
+      ...lostFrom.map(stage => column(names.lostFrom(stage))),
     ],
     rows: summary.lossReasons.map(({ reason, count, from }) => [
       names.reason(reason),
@@ -173,13 +171,15 @@ export function summaryReport(
 ): SummaryReport {
   const { language } = order;
   const names = namesFor(directory, language);
-  const makers = [headlineSection, attentionSection, trend, funnel, stages, sources, exams];
+  const compares = !order.isFromStart;
+  const headline: SectionMaker = () => headlineSection(summary, language, compares);
+  const makers = [headline, attentionSection, trend, funnel, stages, sources, exams];
   return {
     kind: 'summary',
     cover: coverOf(order, directory),
     sections: [...makers, lossReasons, ...(order.outsiders ? [] : [team]), arrivals].map(make =>
       make(summary, language, names)
     ),
-    definitions: definitionsOf(summary, language),
+    definitions: definitionsOf(summary, language, compares),
   };
 }

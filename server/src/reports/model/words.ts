@@ -29,13 +29,15 @@ const en = {
   thisPeriod: 'This period',
   change: 'Change',
   before: (value: string) => `before: ${value}`,
+  imported: (count: string) => `imported: ${count}`,
+  sinceFirstLead: 'Since the clinic’s first lead.',
   attentionNote: 'As of the time of this export, whatever the period.',
   byWhatsApp: 'Arrived by WhatsApp',
   step: 'Step',
   wentOnRate: 'Share that went on',
   exam: 'Exam',
   weekday: 'Weekday',
-  seriesStart: { day: 'Day', week: 'Week from', month: 'Month from' },
+  seriesStart: { day: 'Day', week: 'Week', month: 'Month' },
 };
 
 /** What the files say beside their data. */
@@ -70,12 +72,14 @@ export const FILE_WORDS: Record<Language, typeof en> = {
     thisPeriod: 'Este período',
     change: 'Variação',
     before: value => `antes: ${value}`,
+    imported: count => `importados: ${count}`,
+    sinceFirstLead: 'Desde o primeiro lead da clínica.',
     attentionNote: 'No momento desta exportação, seja qual for o período.',
     byWhatsApp: 'Chegaram pelo WhatsApp',
     step: 'Etapa',
     wentOnRate: 'Parcela que avançou',
     exam: 'Exame',
     weekday: 'Dia da semana',
-    seriesStart: { day: 'Dia', week: 'Semana desde', month: 'Mês desde' },
+    seriesStart: { day: 'Dia', week: 'Semana', month: 'Mês' },
   },
 };

@@ -1,8 +1,10 @@
-import { formatCount, formatDuration, formatRate } from '@clinic-crm/core/dashboard';
+import { formatBucket, formatCount, formatDuration, formatRate } from '@clinic-crm/core/dashboard';
 import type { Language } from '@clinic-crm/core/model';
+import { DAY_MS, dayFromNumber } from '@clinic-crm/core/time';
 
-import { typedFigure, type Cell, type Column } from '../../model/report';
+import { amountOf, typedFigure, type Cell, type Column, type Row } from '../../model/report';
 import { wallTimeWriter } from '../../model/wallTimes';
+import { isMonthly } from '../plotting';
 
 /** Gives a function that words cells as the dashboard does. */
 export function cellWording(language: Language, whenEmpty: string) {
@@ -17,4 +19,13 @@ export function cellWording(language: Language, whenEmpty: string) {
       language
     );
   };
+}
+
+/** What the dashboard calls each bar of a trend. */
+export function trendLabels(rows: Row[], language: Language): string[] {
+  const unit = isMonthly(rows) ? 'month' : 'day';
+  return rows.map(([start]) => {
+    const day = dayFromNumber(amountOf(start) / DAY_MS);
+    return formatBucket({ from: day, to: day }, unit, language);
+  });
 }

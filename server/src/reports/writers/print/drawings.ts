@@ -1,13 +1,15 @@
 import { formatCount } from '@clinic-crm/core/dashboard';
 import type { Language } from '@clinic-crm/core/model';
-import { dayFromNumber, DAY_MS, formatDay } from '@clinic-crm/core/time';
 
 import { INK } from '../../model/inks';
-import { amountOf, type Row, type Section, type SeriesChart } from '../../model/report';
+import { amountOf, type Section, type SeriesChart } from '../../model/report';
 import { escapeMarkup } from '../markup';
+import { peakOf } from '../plotting';
 
+import { trendLabels } from './cellText';
 import { rounded, textWidth } from './lettering';
 import type { Block } from './pages';
+import { TABLE_SCALES, type TableScale } from './tables';
 
 interface Box {
   x: number;
@@ -40,9 +42,6 @@ function label(text: string, x: number, y: number, anchor = 'middle', fill: stri
 
 const labelWidth = (text: string) => textWidth(text, { size: LABEL_SIZE });
 
-const peakOf = (rows: Row[], column: number) =>
-  rows.reduce((most, row) => Math.max(most, amountOf(row[column])), 1);
-
 export function ring(share: number, size: number): Block {
   const thickness = size / 8;
   const radius = (size - thickness) / 2;
@@ -65,15 +64,26 @@ export function legend({ columns }: Section, { series }: SeriesChart, width: num
 }
 
 /** One bar for each row, to stand in the row's own cell. */
-export function rowBars({ rows }: Section, chart: SeriesChart, width: number): string[] {
+export function rowBars(
+  { rows }: Section,
+  chart: SeriesChart,
+  width: number,
+  scale: TableScale
+): string[] {
+  const { lineHeight } = TABLE_SCALES[scale];
   const peak = peakOf(rows, chart.series[0].column);
   return rows.map((row, index) => {
     const bars = chart.series.map(({ column, color }) => {
       const length = (amountOf(row[column]) / peak) * width;
-      const place = { x: 0, y: 1.5, width: length && Math.max(length, 1.5), height: 8 };
+      const place = {
+        x: 0,
+        y: 1.5,
+        width: length && Math.max(length, 1.5),
+        height: lineHeight - 3,
+      };
       return box(place, chart.rowColors?.[index] ?? color);
     });
-    return svg(width, 11.25, bars).html;
+    return svg(width, lineHeight, bars).html;
   });
 }
 
@@ -101,8 +111,7 @@ export function columnChart(
   const pitch = (width - left) / rows.length;
   const barWidth = Math.min(pitch * 0.68, 28);
 
-  const days = rows.map(row => amountOf(row[0]) / DAY_MS);
-  const spansMonths = (days.at(-1) ?? 0) - (days[0] ?? 0) > days.length * 14;
+  const labels = trendLabels(rows, language);
   const labelEvery = Math.ceil(44 / pitch);
 
   const grid = levels.map(level => {
@@ -117,8 +126,7 @@ export function columnChart(
       return box({ x: middle - barWidth / 2, y: floor - height, width: barWidth, height }, color);
     });
     if (index % labelEvery !== 0) return shapes.join('');
-    const day = dayFromNumber(days[index] ?? 0);
-    const text = formatDay(day, language, spansMonths ? 'MMM yyyy' : 'd MMM');
+    const text = labels[index] ?? '';
     const reach = labelWidth(text) / 2;
     const x = Math.max(reach, Math.min(middle, width - reach));
     return shapes.join('') + label(text, x, floor + 11);

@@ -6,14 +6,22 @@ import type { Section, SeriesChart, SummaryReport } from '../../model/report';
 import { FILE_WORDS } from '../../model/words';
 
 import { cardGrid } from './cards';
-import { cellWording } from './cellText';
+import { cellWording, trendLabels } from './cellText';
 import { columnChart, heatmap, legend, rowBars } from './drawings';
 import { gap, paragraph, stack, type Block, type Pages } from './pages';
-import { addTable, CELL_PADDING, cellWidth, titleWidth, type TableColumn } from './tables';
+import {
+  addTable,
+  CELL_PADDING,
+  cellWidth,
+  titleWidth,
+  type TableColumn,
+  type TableScale,
+} from './tables';
 
 const SECTION_GAP = 18;
 /** In points. */
-const WIDTH = { name: 128, leastNumber: 46, leastBar: 40, definedTerm: 120 };
+const WIDTH = { name: 128, leastNumber: { roomy: 46, dense: 34 }, leastBar: 40, definedTerm: 120 };
+const NAMES_SHARE = 0.55;
 /** The trend's figures run down this many short tables, side by side. */
 const TREND_FOLDS = 3;
 
@@ -35,16 +43,21 @@ function wordedRows({ columns, rows }: Section, language: Language): string[][] 
   return rows.map(row => columns.map((column, index) => word(row[index], column)));
 }
 
-function numberColumns({ columns }: Section, rows: string[][]): TableColumn[] {
+const widestCell = (rows: string[][], index: number, scale: TableScale) =>
+  rows.reduce((most, row) => Math.max(most, cellWidth(row[index] ?? '', scale)), 0);
+
+const totalWidth = (columns: TableColumn[]) => columns.reduce((sum, { width }) => sum + width, 0);
+
+function numberColumns({ columns }: Section, rows: string[][], scale: TableScale): TableColumn[] {
   return columns.slice(1).map(({ title }, index) => ({
     title,
     alignsRight: true,
     width: Math.max(
-      WIDTH.leastNumber,
-      titleWidth(title, 'roomy'),
+      WIDTH.leastNumber[scale],
+      titleWidth(title, scale),
       // A long title takes two lines.
-      cellWidth(title, 'roomy', true) * 0.62,
-      ...rows.map(row => cellWidth(row[index + 1] ?? '', 'roomy'))
+      cellWidth(title, scale, true) * 0.62,
+      widestCell(rows, index + 1, scale)
     ),
   }));
 }
@@ -53,10 +66,14 @@ function numberColumns({ columns }: Section, rows: string[][]): TableColumn[] {
 function addFigures(pages: Pages, section: Section, language: Language, chart?: SeriesChart) {
   const { width } = pages;
   const rows = wordedRows(section, language);
-  const numbers = numberColumns(section, rows);
-  const room = width - numbers.reduce((sum, column) => sum + column.width, 0);
-  const nameWidth = Math.min(chart ? WIDTH.name : 2 * WIDTH.name, room - WIDTH.leastBar);
-  const bars = chart ? rowBars(section, chart, room - nameWidth - 2 * CELL_PADDING) : [];
+  const roomyRoom = width - totalWidth(numberColumns(section, rows, 'roomy'));
+  const scale = roomyRoom < WIDTH.name + WIDTH.leastBar ? 'dense' : 'roomy';
+  const numbers = numberColumns(section, rows, scale);
+  const room = width - totalWidth(numbers);
+  // Long names may take room from the bars, up to their share of it.
+  const longest = Math.min(widestCell(rows, 0, scale), room * (chart ? NAMES_SHARE : 1));
+  const nameWidth = Math.min(Math.max(WIDTH.name, longest), room - WIDTH.leastBar);
+  const bars = chart ? rowBars(section, chart, room - nameWidth - 2 * CELL_PADDING, scale) : [];
   const key = chart && chart.series.length > 1 ? [legend(section, chart, width), gap(3)] : [];
 
   addTable(
@@ -70,9 +87,9 @@ function addFigures(pages: Pages, section: Section, language: Language, chart?: 
         { title: '', width: room - nameWidth },
         ...numbers,
       ],
-      scale: 'roomy',
+      scale,
       heading: stack([headingOf(section, width), ...key]),
-      laterHeading: laterHeadingOf(section.title, width, language),
+      laterHeading: stack([laterHeadingOf(section.title, width, language), ...key]),
     }
   );
 }
@@ -83,31 +100,26 @@ function addTrend(pages: Pages, section: Section, chart: SeriesChart, language: 
   pages.add(stack([headingOf(section, width), ...drawing]));
   pages.skip(6);
 
-  const rows = wordedRows(section, language);
+  const labels = trendLabels(section.rows, language);
+  const rows = wordedRows(section, language).map((row, at) => [labels[at] ?? '', ...row.slice(1)]);
   const length = Math.ceil(rows.length / TREND_FOLDS);
   const folds = Array.from({ length: Math.ceil(rows.length / length) }, (_, fold) => fold);
-  const least = section.columns.map(({ title, kind }) =>
-    Math.max(
-      titleWidth(title, 'dense'),
-      cellWidth(kind === 'day' ? '00/00/0000' : '000.000', 'dense')
-    )
-  );
-  const foldWidth = least.reduce((sum, each) => sum + each, 0);
-  const spare = width - folds.length * foldWidth;
-  // The spare room goes before each date, which sets the folds apart.
-  const columnsOf = (fold: number) =>
-    section.columns.map(({ title }, index) => ({
-      title,
-      width: (least[index] ?? 0) + (index === 0 && fold > 0 ? spare / (folds.length - 1) : 0),
-      alignsRight: true,
-    }));
+  const fold = section.columns.map(({ title }, index) => ({
+    title,
+    width: Math.max(titleWidth(title, 'dense'), widestCell(rows, index, 'dense')),
+    alignsRight: index > 0,
+  }));
+  const spare = Math.max(0, width - TREND_FOLDS * totalWidth(fold));
+  const between = { title: '', width: spare / (TREND_FOLDS - 1) };
   addTable(
     pages,
     Array.from({ length }, (_, line) => ({
-      cells: folds.flatMap(fold => rows[fold * length + line] ?? least.map(() => '')),
+      cells: folds
+        .flatMap(at => ['', ...(rows[at * length + line] ?? fold.map(() => ''))])
+        .slice(1),
     })),
     {
-      columns: folds.flatMap(columnsOf),
+      columns: folds.flatMap(() => [between, ...fold]).slice(1),
       scale: 'dense',
       laterHeading: laterHeadingOf(section.title, width, language),
     }

@@ -2,6 +2,7 @@ import type { Language } from '@clinic-crm/core/model';
 
 import { INK } from '../../model/inks';
 import { typedFigure, type Section, type Series, type SeriesChart } from '../../model/report';
+import { isMonthly, peakOf } from '../plotting';
 
 import { spreadsheetNumber } from './cells';
 import { numberFormatOf } from './styles';
@@ -16,12 +17,19 @@ interface TablePlace {
 
 const AXIS = { category: 1, value: 2 };
 /** In cells of the default size. */
-const CHART_SIZE = { columns: 8, leastRows: 16, rowsPerBar: 1.4 };
+const CHART_SIZE = { columns: { bars: 8, columns: 10 }, leastRows: 16, rowsPerBar: 1.4 };
+/** Half a centimetre between a table and its chart. */
+const CHART_GAP = 180_000;
+/** Beside a wider table, a chart would be off the screen. */
+const MOST_COLUMNS_BESIDE = 4;
+/** Up to this peak, an axis left to itself would count in fractions of a lead. */
+const SMALL_PEAK = 6;
+const MOST_LEVEL_DATES = 14;
 
 const fill = (color: string) => `<a:solidFill><a:srgbClr val="${rgb(color)}"/></a:solidFill>`;
 const line = (color: string) => `<a:ln w="9525">${fill(color)}</a:ln>`;
-const textStyle = (color: string) =>
-  `<c:txPr><a:bodyPr/><a:lstStyle/><a:p><a:pPr><a:defRPr sz="900">${fill(color)}</a:defRPr></a:pPr><a:endParaRPr/></a:p></c:txPr>`;
+const textStyle = (color: string, slanted = false) =>
+  `<c:txPr><a:bodyPr${slanted ? ' rot="-2700000" vert="horz"' : ''}/><a:lstStyle/><a:p><a:pPr><a:defRPr sz="900">${fill(color)}</a:defRPr></a:pPr><a:endParaRPr/></a:p></c:txPr>`;
 
 function cachedPoints(values: (string | number)[]): string {
   const points = values.map((value, index) => `<c:pt idx="${index}"><c:v>${value}</c:v></c:pt>`);
@@ -73,23 +81,30 @@ function seriesXml(section: Section, chart: SeriesChart, place: TablePlace): str
   return chart.series.map(one).join('');
 }
 
+function dayFormat({ rows }: Section, language: Language): string {
+  if (isMonthly(rows)) return language === 'en' ? 'mmm\\ yyyy' : 'mm/yyyy';
+  return language === 'en' ? 'd\\ mmm' : 'dd/mm';
+}
+
 function axesXml(section: Section, chart: SeriesChart, language: Language): string {
   const lying = chart.kind === 'bars';
   const ticks =
     '<c:majorTickMark val="none"/><c:minorTickMark val="none"/><c:tickLblPos val="nextTo"/>';
-  const categoryFormat = numberFormatOf(section.columns[0]?.kind ?? 'text', language);
+  const categoryFormat = lying ? 'General' : dayFormat(section, language);
+  const isCrowded = !lying && section.rows.length > MOST_LEVEL_DATES;
+  const isSmall = peakOf(section.rows, chart.series[0].column) <= SMALL_PEAK;
   const grid = `<c:majorGridlines><c:spPr>${line(INK.rule)}</c:spPr></c:majorGridlines>`;
   return (
     // Bars run from the top down, in the table's order, and carry their values in place of an axis.
     `<c:catAx><c:axId val="${AXIS.category}"/><c:scaling><c:orientation val="${lying ? 'maxMin' : 'minMax'}"/></c:scaling>` +
     `<c:delete val="0"/><c:axPos val="${lying ? 'l' : 'b'}"/><c:numFmt formatCode="${categoryFormat}" sourceLinked="0"/>` +
-    `${ticks}<c:spPr>${line(INK.rule)}</c:spPr>${textStyle(INK.muted)}` +
+    `${ticks}<c:spPr>${line(INK.rule)}</c:spPr>${textStyle(INK.muted, isCrowded)}` +
     `<c:crossAx val="${AXIS.value}"/><c:crosses val="autoZero"/><c:auto val="0"/></c:catAx>` +
     `<c:valAx><c:axId val="${AXIS.value}"/><c:scaling><c:orientation val="minMax"/><c:min val="0"/></c:scaling>` +
     `<c:delete val="${Number(lying)}"/><c:axPos val="${lying ? 't' : 'l'}"/>${lying ? '' : grid}` +
     `<c:numFmt formatCode="General" sourceLinked="0"/>${ticks}<c:spPr><a:ln><a:noFill/></a:ln></c:spPr>` +
     `${textStyle(INK.muted)}<c:crossAx val="${AXIS.category}"/><c:crosses val="autoZero"/>` +
-    '<c:crossBetween val="between"/></c:valAx>'
+    `<c:crossBetween val="between"/>${isSmall ? '<c:majorUnit val="1"/>' : ''}</c:valAx>`
   );
 }
 
@@ -110,17 +125,21 @@ export function chartXml(section: Section, chart: SeriesChart, place: TablePlace
   );
 }
 
-/** Places the chart at the right of its table, under the frozen rows. */
+/** Places the chart at the right of its table, or under a wide one. */
 export function drawingXml(section: Section, chart: SeriesChart, headerRow: number): string {
   const barRows = chart.kind === 'bars' ? section.rows.length * CHART_SIZE.rowsPerBar + 5 : 0;
   const height = Math.max(CHART_SIZE.leastRows, Math.ceil(barRows));
-  const corner = (column: number, row: number) =>
-    `<xdr:col>${column}</xdr:col><xdr:colOff>180000</xdr:colOff><xdr:row>${row}</xdr:row><xdr:rowOff>0</xdr:rowOff>`;
-  const left = section.columns.length;
+  const corner = (column: number, row: number, offset = 0) =>
+    `<xdr:col>${column}</xdr:col><xdr:colOff>${offset}</xdr:colOff><xdr:row>${row}</xdr:row><xdr:rowOff>0</xdr:rowOff>`;
+  const tableWidth = section.columns.length;
+  const [left, top, right] =
+    tableWidth > MOST_COLUMNS_BESIDE
+      ? [0, headerRow + section.rows.length + 1, tableWidth]
+      : [tableWidth, headerRow, tableWidth + CHART_SIZE.columns[chart.kind]];
   return (
     `${XML_DECLARATION}<xdr:wsDr xmlns:xdr="${NAMESPACE.sheetDrawing}" xmlns:a="${NAMESPACE.drawing}">` +
-    `<xdr:twoCellAnchor><xdr:from>${corner(left, headerRow)}</xdr:from>` +
-    `<xdr:to>${corner(left + CHART_SIZE.columns, headerRow + height)}</xdr:to><xdr:graphicFrame macro="">` +
+    `<xdr:twoCellAnchor><xdr:from>${corner(left, top, left === 0 ? 0 : CHART_GAP)}</xdr:from>` +
+    `<xdr:to>${corner(right, top + height)}</xdr:to><xdr:graphicFrame macro="">` +
     `<xdr:nvGraphicFramePr><xdr:cNvPr id="2" name="${xmlText(section.title)}" descr="${xmlText(section.note)}"/>` +
     '<xdr:cNvGraphicFramePr/></xdr:nvGraphicFramePr><xdr:xfrm><a:off x="0" y="0"/><a:ext cx="0" cy="0"/></xdr:xfrm>' +
     `<a:graphic><a:graphicData uri="${NAMESPACE.chart}">` +
