@@ -18,9 +18,24 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function preparing(client: pg.PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]) =>
-    client.query({ text, values, name: values.length > 0 ? statementName(text) : undefined });
+/** These have no answer worth a round trip, so they travel with the statement after them. */
+const OPENING = /^(begin|start transaction|savepoint)\b/;
+
+function pipelining(client: pg.PoolClient): PostgresPoolClient {
+  const openings: string[] = [];
+  async function query(text: string, values: unknown[]) {
+    if (OPENING.test(text)) {
+      openings.push(text);
+      return { rows: [] };
+    }
+    const name = values.length > 0 ? statementName(text) : undefined;
+    client.connection.stream.cork();
+    const opened = openings.splice(0).map(opening => client.query(opening));
+    const answered = client.query({ text, values, name });
+    client.connection.stream.uncork();
+    await Promise.all([...opened, answered]);
+    return answered;
+  }
   // Kysely's other overload is for cursors, which nothing here uses.
   return { query, release: () => client.release() } as unknown as PostgresPoolClient;
 }
@@ -32,6 +47,7 @@ function openPool(url: string): pg.Pool {
     connectionString: url,
     types,
     max: 12,
+    pipeline: true,
     keepAlive: true,
     // A server that vanishes in mid-write must not keep its clinic locked.
     idle_in_transaction_session_timeout: 60_000,
@@ -58,7 +74,7 @@ export function connectPostgres(url: string): Connection {
   const pool = openPool(url);
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: { connect: async () => preparing(await pool.connect()), end: () => Promise.resolve() },
+      pool: { connect: async () => pipelining(await pool.connect()), end: () => Promise.resolve() },
     }),
   });
   return {

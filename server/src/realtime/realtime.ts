@@ -20,6 +20,9 @@ import {
   type SocketServer,
 } from './socketTypes';
 
+/** Other processes get a commit's hints together, in notices under PostgreSQL's limit of 8 kB. */
+const HINTS_PER_NOTICE = 32;
+
 /** The Socket.IO side of the server: hints after each write, and who is looking at which lead. */
 export class Realtime implements SocketControl {
   private readonly io: SocketServer;
@@ -49,12 +52,17 @@ export class Realtime implements SocketControl {
         (error: unknown) => next(new Error(error instanceof Refusal ? error.code : 'server_fault'))
       );
     });
+    this.io.on('hints', (clinicId, hints) => this.announceHere(clinicId, hints));
     this.io.on('connection', socket => this.welcome(socket));
   }
 
   announce = (clinicId: string, announcements: Announcement[]): void => {
-    const devices = this.io.to(clinicRoom(clinicId));
-    for (const [event, hint] of announcements) devices.emit(event, hint);
+    this.announceHere(clinicId, announcements);
+    if (!this.peers) return;
+    for (let start = 0; start < announcements.length; start += HINTS_PER_NOTICE) {
+      const hints = announcements.slice(start, start + HINTS_PER_NOTICE);
+      this.io.serverSideEmit('hints', clinicId, hints);
+    }
   };
 
   cutSession = (sessionId: string): void => this.cut(sessionRoom(sessionId));
@@ -72,6 +80,11 @@ export class Realtime implements SocketControl {
     this.io.engine.close();
     await this.io.sockets.adapter.close();
     this.peers?.close();
+  }
+
+  private announceHere(clinicId: string, announcements: Announcement[]): void {
+    const devices = this.io.local.to(clinicRoom(clinicId));
+    for (const [event, hint] of announcements) devices.emit(event, hint);
   }
 
   private cut(room: string): void {

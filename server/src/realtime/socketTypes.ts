@@ -1,6 +1,8 @@
 import type { ClientEvents, ServerEvents } from '@clinic-crm/core/sync';
 import type { Server, Socket } from 'socket.io';
 
+import type { Announcement } from '../db/clinicWrite';
+
 interface SocketData {
   sessionId: string;
   clinicId: string;
@@ -9,6 +11,7 @@ interface SocketData {
 
 /** Between server processes. */
 interface PeerEvents {
+  hints: (clinicId: string, announcements: Announcement[]) => void;
   viewers: (room: string, answer: (memberIds: string[]) => void) => void;
 }
 
