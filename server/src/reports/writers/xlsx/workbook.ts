@@ -1,22 +1,15 @@
-import { PassThrough, Readable } from 'node:stream';
-
-import JSZip from 'jszip';
-
 import type { Report } from '../../model/report';
 import { openScratchFile } from '../../scratchFile';
 
+import { zipArchive, type ArchiveEntry } from './archive';
 import { SharedStrings } from './sharedStrings';
 import { aboutSheet, listSheet, sectionSheet, type Sheet } from './sheets';
 import { stylesXml } from './styles';
 import { linksXml, NAMESPACE, sheetReference, XML_DECLARATION, xmlText } from './xml';
 
-type Pieces = AsyncIterable<string | Buffer> | Iterable<string>;
-
-interface Part {
-  path: string;
+interface Part extends ArchiveEntry {
   /** After `application/vnd.openxmlformats-officedocument.`; relationships go by extension. */
   type?: string;
-  content: string | Pieces;
 }
 
 function workbookXml(sheets: Sheet[]): string {
@@ -109,25 +102,11 @@ function packageParts(report: Report, strings: SharedStrings): Part[] {
   return [{ path: '[Content_Types].xml', content: contentTypesXml(parts) }, ...parts];
 }
 
-/** JSZip reads its parts in order, so each is produced only as it is compressed. */
+/** The parts are made in order, which the table of texts relies on. */
 export async function* writeXlsx(report: Report): AsyncIterable<Uint8Array> {
   const scratch = await openScratchFile();
   try {
-    const zip = new JSZip();
-    for (const { path, content } of packageParts(report, new SharedStrings(scratch))) {
-      const data =
-        typeof content === 'string' ? content : Readable.from(content, { objectMode: false });
-      zip.file(path, data, { createFolders: false });
-    }
-    // The fastest level: the others take several times as long to save a few percent.
-    const archive = zip.generateNodeStream({
-      compression: 'DEFLATE',
-      compressionOptions: { level: 1 },
-    });
-    // JSZip's stream is of the old kind, which cannot be iterated.
-    const output = new PassThrough();
-    archive.on('error', (error: Error) => output.destroy(error)).pipe(output);
-    yield* output;
+    yield* zipArchive(packageParts(report, new SharedStrings(scratch)));
   } finally {
     await scratch.close();
   }
