@@ -34,6 +34,11 @@ export class ClinicReader {
     return query as unknown as SelectQueryBuilder<Tables, T, object>;
   }
 
+  /** Selects from the rows of a query that `select` began. */
+  selectFrom<T extends ClinicTable, Chosen>(rows: SelectQueryBuilder<Tables, T, Chosen>) {
+    return this.db.selectFrom(rows.as('chosen'));
+  }
+
   /** Runs a `precompiled` query whose first value is the clinic. */
   run<Values extends string[], Result>(
     query: (db: Db, clinicId: string, ...values: Values) => Result,

@@ -10,7 +10,6 @@ import { Refusal } from '@clinic-crm/core/problems';
 import { earlierOf } from '@clinic-crm/core/time';
 
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
-import { precompiled } from '../db/precompiled';
 import type { MemberGrant } from '../http/route';
 
 import { retireLead } from './deletion';
@@ -19,10 +18,9 @@ import {
   findDuplicates,
   interactionsWithIds,
   loadLeadRows,
-  remindersOfLead,
+  loadStoredLead,
   removedLeadIds,
   saveOutcomes,
-  toLead,
 } from './leadStore';
 import { checkBasis, editRunOf, oldestFairVersion, type Basis } from './versions';
 
@@ -45,13 +43,6 @@ interface Receipt {
   interactionIds: string[];
   reminderIds: string[];
 }
-
-const storedLead = precompiled((db, clinicId: string, id: string) =>
-  db
-    .selectFrom('leads')
-    .select(['doc', 'editRun'])
-    .where(eb => eb.and({ clinicId, id }))
-);
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
@@ -120,14 +111,13 @@ async function executeCommand(
   grant: MemberGrant,
   { command, at, basis }: CommandRequest
 ): Promise<Outcome> {
-  const [stored] = await tx.run(storedLead, command.leadId);
-  const before = stored && toLead(stored);
+  const stored = await loadStoredLead(tx, command.leadId);
+  const before = stored?.lead;
   const oldestFair = oldestFairVersion(before?.version ?? 0, stored?.editRun ?? null, grant.caller);
   if (basis && before && !before.deleted) await checkBasis(tx, before, basis, oldestFair);
   await checkNewIds(tx, command);
 
-  const rows = before && { lead: before, reminders: await remindersOfLead(tx, before.id) };
-  const outcome = applyCommand(rows, command, await ruleContext(tx, grant, at));
+  const outcome = applyCommand(stored, command, await ruleContext(tx, grant, at));
   const { lead } = outcome;
   if ((command.type === 'createLead' || command.type === 'editLead') && !command.allowDuplicate) {
     await checkDuplicates(tx, lead, before);

@@ -23,7 +23,7 @@ export async function dropLeads(tx: ClinicWrite, leadIds: readonly string[]): Pr
   for (const table of PATIENT_TABLES) {
     await inChunks(leadIds, ids => tx.delete(table).where('leadId', 'in', ids).execute());
   }
-  for (const table of ['leads', 'deletions'] as const) {
+  for (const table of ['leads', 'leadLines', 'deletions'] as const) {
     await inChunks(leadIds, ids => tx.delete(table).where('id', 'in', ids).execute());
   }
 }

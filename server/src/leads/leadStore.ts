@@ -9,6 +9,8 @@ import { toFlag } from '../db/columns';
 import { precompiled } from '../db/precompiled';
 import type { Row } from '../db/schema';
 
+import { lineRow } from './leadLines';
+
 export const toLead = ({ doc }: Pick<Row<'leads'>, 'doc'>): Lead => JSON.parse(doc) as Lead;
 
 export function toInteraction(row: Omit<Row<'interactions'>, 'seq'>): Interaction {
@@ -29,7 +31,6 @@ const leadRow = (lead: Lead): NewRow<'leads'> => ({
   ownerId: lead.ownerId,
   stage: lead.stage,
   phoneTail: lead.phone === null || lead.deleted ? null : phoneTail(lead.phone),
-  createdAt: lead.createdAt,
   doc: JSON.stringify(lead),
 });
 
@@ -77,22 +78,37 @@ export async function remindersOf(
   return rows.map(toReminder);
 }
 
-const reminderRows = precompiled((db, clinicId: string, leadId: string) =>
+const leadWithReminders = precompiled((db, clinicId: string, id: string) =>
   db
-    .selectFrom('reminders')
-    .selectAll()
-    .where(eb => eb.and({ clinicId, leadId }))
+    .selectFrom('leads as l')
+    .leftJoin('reminders as r', join =>
+      join.onRef('r.clinicId', '=', 'l.clinicId').onRef('r.leadId', '=', 'l.id')
+    )
+    .select(['l.doc', 'l.editRun'])
+    .selectAll('r')
+    .where('l.clinicId', '=', clinicId)
+    .where('l.id', '=', id)
 );
 
-export const remindersOfLead = async (reader: ClinicReader, leadId: string): Promise<Reminder[]> =>
-  (await reader.run(reminderRows, leadId)).map(toReminder);
+/** A lead that the server still holds, soft-deleted or not, in the one query that a write can afford. */
+export async function loadStoredLead(
+  reader: ClinicReader,
+  id: string
+): Promise<(LeadRows & Pick<Row<'leads'>, 'editRun'>) | undefined> {
+  const rows = await reader.run(leadWithReminders, id);
+  const [first] = rows;
+  const joined = rows.filter((row): row is typeof row & Row<'reminders'> => row.id !== null);
+  return (
+    first && { lead: toLead(first), reminders: joined.map(toReminder), editRun: first.editRun }
+  );
+}
 
 export async function loadLeadRows(
   reader: ClinicReader,
   id: string
 ): Promise<LeadRows | undefined> {
-  const lead = await findLead(reader, id);
-  return lead && { lead, reminders: await remindersOfLead(reader, id) };
+  const stored = await loadStoredLead(reader, id);
+  return stored?.lead.deleted ? undefined : stored;
 }
 
 /** Which of these ids were a lead's that is now deleted, merged or erased. None may be used again. */
@@ -146,14 +162,15 @@ export async function saveOutcomes(
   outcomes: readonly Outcome[],
   columns: Pick<NewRow<'leads'>, 'editRun'> = {}
 ): Promise<void> {
+  const leads = lastOfEach(outcomes.map(({ lead }) => lead));
+  const deletedIds = leads.filter(lead => lead.deleted).map(({ id }) => id);
+  await inChunks(deletedIds, ids => tx.delete('leadLines').where('id', 'in', ids).execute());
   const removedIds = new Set(outcomes.flatMap(outcome => outcome.removedReminderIds));
   const reminders = lastOfEach(outcomes.flatMap(outcome => outcome.reminders));
   await inChunks([...removedIds], ids => tx.delete('reminders').where('id', 'in', ids).execute());
   await tx.upsertMany({
-    leads: lastOfEach(outcomes.map(({ lead }) => lead)).map(lead => ({
-      ...leadRow(lead),
-      ...columns,
-    })),
+    leads: leads.map(lead => ({ ...leadRow(lead), ...columns })),
+    leadLines: leads.filter(lead => !lead.deleted).map(lineRow),
     interactions: lastOfEach(outcomes.flatMap(outcome => outcome.interactions)).map(interactionRow),
     reminders: reminders.filter(({ id }) => !removedIds.has(id)).map(reminderRow),
     removals: [...removedIds].map(id => ({ type: 'reminder', id, reason: 'deleted', into: null })),

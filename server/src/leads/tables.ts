@@ -13,19 +13,23 @@ export const leadTables = {
       stage: text<Stage>(),
       /** Null for a deleted lead, which is nobody's duplicate. */
       phoneTail: nullable(text()),
-      createdAt: text(),
       /** The latest unbroken run of edits from one device, as JSON. */
       editRun: nullable(text()),
       /** The whole lead as JSON, which the feed sends without parsing. */
       doc: text(),
     },
     key: ['clinicId', 'id'],
-    fixed: ['createdAt'],
     indexes: [
       ['clinicId', 'seq', 'id'],
       ['clinicId', 'phoneTail'],
-      ['clinicId', 'createdAt', 'id'],
     ],
+  }),
+  /** Each live lead as an export lists it, which is a fifth of its `doc` to read and parse. */
+  leadLines: defineTable({
+    columns: { clinicId: text(), id: text(), createdAt: text(), line: text() },
+    key: ['clinicId', 'id'],
+    fixed: ['createdAt'],
+    indexes: [['clinicId', 'createdAt', 'id']],
   }),
   interactions: defineTable({
     columns: {

@@ -20,7 +20,7 @@ import {
   TEXT,
 } from '../http/shapes';
 import { PATIENT_TABLES } from '../leads/deletion';
-import { remindersOfLead, toInteraction } from '../leads/leadStore';
+import { remindersOf, toInteraction } from '../leads/leadStore';
 import { mergedInto } from '../leads/merge';
 import { leadTables } from '../leads/tables';
 
@@ -75,7 +75,7 @@ export async function personalDataOf(
     .selectAll()
     .where('leadId', '=', leadId)
     .execute();
-  const reminders = await remindersOfLead(reader, leadId);
+  const reminders = await remindersOf(reader, [leadId]);
   const memberIds = new Set([
     lead.ownerId,
     lead.updatedBy,

@@ -21,12 +21,7 @@ async function earliestTime(store: ClinicReader, { report }: ReportScope) {
   const query =
     report === 'interactions'
       ? store.select('interactions').select('at').where('seq', '<>', 0).orderBy('at').limit(1)
-      : store
-          .select('leads')
-          .select('createdAt as at')
-          .where('deleted', '=', 0)
-          .orderBy('createdAt')
-          .limit(1);
+      : store.select('leadLines').select('createdAt as at').orderBy('createdAt').limit(1);
   return (await query.executeTakeFirst())?.at;
 }
 

@@ -42,7 +42,14 @@ const WRITERS: Record<FileFormat, ReportWriter> = {
 async function spool(pieces: AsyncIterable<string | Uint8Array>): Promise<FileHandle> {
   const file = await openScratchFile();
   try {
-    for await (const piece of pieces) await file.appendFile(piece);
+    // One piece goes to disk while the next is made.
+    let written = Promise.resolve();
+    for await (const piece of pieces) {
+      await written;
+      written = file.appendFile(piece);
+      written.catch(() => undefined);
+    }
+    await written;
     return file;
   } catch (error) {
     await file.close();

@@ -1,19 +1,22 @@
 import { setImmediate } from 'node:timers/promises';
 
 import {
-  factsOf,
   passesFilters,
   segmentMatcher,
   type LeadFilters,
   type SummaryQuery,
 } from '@clinic-crm/core/dashboard';
 import type { Instant, Interaction, Lead } from '@clinic-crm/core/model';
-import { zoneOf } from '@clinic-crm/core/time';
+import { toInstant, zoneOf } from '@clinic-crm/core/time';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+import { inChunks } from '../db/chunks';
 import type { ClinicReader } from '../db/clinicStore';
-import { leadsWithIds, toInteraction, toLead } from '../leads/leadStore';
+import { readLines, type ListedLead } from '../leads/leadLines';
+import { toInteraction } from '../leads/leadStore';
+
+import { changedFacts } from './summaryFacts';
 
 const PAGE_SIZE = 500;
 /** A lead's interactions lie close in time, so a few leads serve many pages. */
@@ -64,54 +67,56 @@ async function* walk<T>(
   }
 }
 
-const liveLeads = (reader: ClinicReader, { end }: Span) =>
-  reader.select('leads').where('deleted', '=', 0).where('createdAt', '<', end);
+const linesBefore = (reader: ClinicReader, { end }: Span) =>
+  reader.select('leadLines').where('createdAt', '<', end);
 
-function leadPages({ reader, signal }: Search, span: Span): AsyncIterable<Lead[]> {
-  const ordered = liveLeads(reader, span).select('doc').orderBy('createdAt').orderBy('id');
-  const readAfter = async (position: Position) =>
-    (await ordered.where(isAfter('createdAt', position)).limit(PAGE_SIZE).execute()).map(toLead);
-  return walk(span, signal, readAfter, lead => [lead.createdAt, lead.id]);
+function linePages({ reader, signal }: Search, span: Span) {
+  const ordered = linesBefore(reader, span).orderBy('createdAt').orderBy('id').limit(PAGE_SIZE);
+  const readAfter = (position: Position) =>
+    readLines(reader, ordered.where(isAfter('createdAt', position)));
+  return walk(span, signal, readAfter, lead => [toInstant(lead.createdMs), lead.id]);
 }
 
-async function idsOfLeads(search: Search, span: Span, matches: (lead: Lead) => boolean) {
-  const ids: string[] = [];
-  for await (const page of leadPages(search, span)) {
-    ids.push(...page.filter(matches).map(lead => lead.id));
+async function idsPassingFilters(search: Search, span: Span): Promise<Set<string>> {
+  const ids = new Set<string>();
+  for await (const page of linePages(search, span)) {
+    for (const lead of page) if (passesFilters(lead, search.filters)) ids.add(lead.id);
   }
   return ids;
 }
 
-async function* pagesOfIds({ reader, signal }: Search, ids: string[]): AsyncIterable<Lead[]> {
-  for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-    const wanted = ids.slice(start, start + PAGE_SIZE);
-    const found = new Map((await leadsWithIds(reader, wanted)).map(lead => [lead.id, lead]));
-    yield wanted.flatMap(id => found.get(id) ?? []);
-    await setImmediate(undefined, { signal });
+async function idsInSegment(search: Search, segment: string): Promise<Set<string>> {
+  const matches = segmentMatcher(segment, search);
+  const ids = new Set<string>();
+  for await (const page of changedFacts(search.reader, 0)) {
+    search.signal.throwIfAborted();
+    for (const facts of page) if (matches(facts)) ids.add(facts.id);
   }
+  return ids;
 }
 
 /** The leads created in the period, or those behind one of the dashboard's figures. */
-export async function selectLeads(search: Search, segment?: string): Promise<Selection<Lead>> {
+export async function selectLeads(
+  search: Search,
+  segment?: string
+): Promise<Selection<ListedLead>> {
   const { reader, period, filters, timeZone } = search;
-  const span = zoneOf(timeZone).bounds(period);
-  const pick = async (within: Span, matches: (lead: Lead) => boolean) => {
-    const ids = await idsOfLeads(search, within, matches);
-    return { count: ids.length, pages: () => pagesOfIds(search, ids) };
-  };
-
-  if (segment !== undefined) {
-    const matches = segmentMatcher(segment, search);
-    // Some figures count leads that were created before the period.
-    return pick(ALL_TIME, lead => matches(factsOf(lead)));
+  // Some figures count leads that were created before the period.
+  const span = segment === undefined ? zoneOf(timeZone).bounds(period) : ALL_TIME;
+  async function* pages(ids?: Set<string>) {
+    for await (const page of linePages(search, span)) {
+      yield ids ? page.filter(({ id }) => ids.has(id)) : page;
+    }
   }
-  if (isFiltered(filters)) return pick(span, lead => passesFilters(lead, filters));
+  const only = (ids: Set<string>) => ({ count: ids.size, pages: () => pages(ids) });
 
-  const { count } = await liveLeads(reader, span)
+  if (segment !== undefined) return only(await idsInSegment(search, segment));
+  if (isFiltered(filters)) return only(await idsPassingFilters(search, span));
+  const { count } = await linesBefore(reader, span)
     .where('createdAt', '>=', span.start)
     .select(eb => eb.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
-  return { count, pages: () => leadPages(search, span) };
+  return { count, pages };
 }
 
 function patientFinder(reader: ClinicReader) {
@@ -119,9 +124,10 @@ function patientFinder(reader: ClinicReader) {
   return async (interactions: Interaction[]) => {
     const leadIds = new Set(interactions.map(({ leadId }) => leadId));
     const unknown = [...leadIds].filter(id => known.get(id) === undefined);
-    for (const { id, name, phone, deleted } of await leadsWithIds(reader, unknown)) {
-      if (!deleted) known.set(id, { name, phone });
-    }
+    const leads = await inChunks(unknown, ids =>
+      readLines(reader, reader.select('leadLines').where('id', 'in', ids))
+    );
+    for (const { id, name, phone } of leads) known.set(id, { name, phone });
     return interactions.flatMap(interaction => {
       const patient = known.get(interaction.leadId);
       return patient ? { interaction, patient } : [];
@@ -137,9 +143,7 @@ export async function selectInteractions(
   const span = zoneOf(timeZone).bounds(period);
   // A deleted lead's interactions have sequence number zero.
   const live = reader.select('interactions').where('seq', '<>', 0).where('at', '<', span.end);
-  const leadIds = isFiltered(filters)
-    ? new Set(await idsOfLeads(search, ALL_TIME, lead => passesFilters(lead, filters)))
-    : undefined;
+  const leadIds = isFiltered(filters) ? await idsPassingFilters(search, ALL_TIME) : undefined;
   const isWanted = ({ leadId }: { leadId: string }) => leadIds?.has(leadId) ?? true;
 
   async function countRows(): Promise<number> {

@@ -21,6 +21,20 @@ const liveLeads = feedList(
   ({ doc }) => doc
 );
 
+/** The facts of the live leads that changed after this write. The reader must be a snapshot. */
+export async function* changedFacts(reader: ClinicReader, seq: number): AsyncIterable<LeadFacts[]> {
+  const end = { seq: (await reader.head()).seq, id: LAST_ID };
+  for (let after: Position = { seq, id: LAST_ID }; ;) {
+    const rows = await liveLeads.rowsBetween(reader, after, end, PAGE_SIZE);
+    yield rows.map(row => factsOf(toLead(row)));
+    const last = rows[PAGE_SIZE - 1];
+    if (!last) return;
+    after = last;
+    // SQLite answers synchronously, so other requests would otherwise wait for the whole clinic.
+    await nextTurn();
+  }
+}
+
 /**
  * Brings known facts up to the reader's snapshot by reading only what has changed since, whichever
  * process wrote it. It takes `known` over. After a restore from backup it starts again.
@@ -41,15 +55,8 @@ export async function catchUp(reader: ClinicReader, known?: ClinicFacts): Promis
     for (const { id } of removals) leads.delete(id);
   }
 
-  const end = { seq: head.seq, id: LAST_ID };
-  let after: Position = { seq: base?.head.seq ?? 0, id: LAST_ID };
-  for (;;) {
-    const rows = await liveLeads.rowsBetween(reader, after, end, PAGE_SIZE);
-    for (const row of rows) leads.set(row.id, factsOf(toLead(row)));
-    const last = rows[PAGE_SIZE - 1];
-    if (!last) return { head, leads };
-    after = last;
-    // SQLite answers synchronously, so other requests would otherwise wait for the whole clinic.
-    await nextTurn();
+  for await (const page of changedFacts(reader, base?.head.seq ?? 0)) {
+    for (const facts of page) leads.set(facts.id, facts);
   }
+  return { head, leads };
 }

@@ -238,7 +238,10 @@ onEachEngine('reports', kit => {
       const leads = await manyLeads(clinic, 1500);
       await storeLeads(clinic.store, leads);
       await clinic.store.write(tx =>
-        tx.update('leads', { doc: '{"damaged' }).where('id', '=', leads.at(-1).lead.id).execute()
+        tx
+          .update('leadLines', { line: '["damaged' })
+          .where('id', '=', leads.at(-1).lead.id)
+          .execute()
       );
 
       const { status, body, headers } = await getReport(clinic.admin, { report: 'leads', format });

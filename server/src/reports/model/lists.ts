@@ -1,7 +1,6 @@
 import { namesFor } from '@clinic-crm/core/dashboard';
 import { describeMove, TERMS } from '@clinic-crm/core/labels';
-import { isConvertedStage } from '@clinic-crm/core/leads';
-import type { Instant, Interaction, Lead } from '@clinic-crm/core/model';
+import type { Interaction } from '@clinic-crm/core/model';
 import { formatPhone } from '@clinic-crm/core/phones';
 import {
   COLUMN_TITLES,
@@ -12,9 +11,10 @@ import {
   type LeadColumn,
   type ListColumn,
 } from '@clinic-crm/core/reports';
-import { zoneOf } from '@clinic-crm/core/time';
+import { toInstant, zoneOf } from '@clinic-crm/core/time';
 
 import type { ClinicDirectory } from '../../clinics/directory';
+import type { ListedLead } from '../../leads/leadLines';
 import type { Patient, Selection } from '../selection';
 
 import { coverOf, type ReportOrder } from './cover';
@@ -30,9 +30,9 @@ export interface ListContext {
   keepsInstants: boolean;
 }
 
-function timeReader({ order, keepsInstants }: ListContext): (at: Instant | null) => Cell {
-  const zone = zoneOf(order.timeZone);
-  return at => (at === null || keepsInstants ? at : zone.toWall(Date.parse(at)));
+function timeReader({ order, keepsInstants }: ListContext): (ms: number | null) => Cell {
+  const write = keepsInstants ? toInstant : zoneOf(order.timeZone).toWall;
+  return ms => (ms === null ? null : write(ms));
 }
 
 function listOf<Key extends ListColumn, T>(
@@ -61,7 +61,7 @@ function listOf<Key extends ListColumn, T>(
   };
 }
 
-export function leadsReport(selection: Selection<Lead>, context: ListContext): ListReport {
+export function leadsReport(selection: Selection<ListedLead>, context: ListContext): ListReport {
   const { language, timeZone, now } = context.order;
   const terms = TERMS[language];
   const { yes, no } = FILE_WORDS[language];
@@ -70,19 +70,19 @@ export function leadsReport(selection: Selection<Lead>, context: ListContext): L
   const nowMs = Date.parse(now);
   const time = timeReader(context);
 
-  const fields: Fields<LeadColumn, Lead> = {
+  const fields: Fields<LeadColumn, ListedLead> = {
     name: ['text', lead => lead.name],
     phone: ['phone', lead => formatPhone(lead.phone)],
     source: ['text', lead => terms.source[lead.source]],
     exams: ['text', lead => lead.examIds.map(names.exam).join(EXAM_SEPARATOR)],
     owner: ['text', lead => names.member(lead.ownerId)],
     stage: ['text', lead => terms.stage[lead.stage]],
-    daysInStage: ['count', lead => Math.max(0, daysBetween(lead.stageChangedAt, nowMs))],
-    appointment: ['moment', lead => time(lead.scheduledAt)],
+    daysInStage: ['count', lead => Math.max(0, daysBetween(lead.stageChangedMs, nowMs))],
+    appointment: ['moment', lead => time(lead.scheduledMs)],
     lossReason: ['text', lead => lead.lossReason],
-    converted: ['text', lead => (lead.trail.some(step => isConvertedStage(step.stage)) ? yes : no)],
-    created: ['moment', lead => time(lead.createdAt)],
-    lastContact: ['moment', lead => time(lead.lastContactAt)],
+    converted: ['text', lead => (lead.isConverted ? yes : no)],
+    created: ['moment', lead => time(lead.createdMs)],
+    lastContact: ['moment', lead => time(lead.lastContactMs)],
     notes: ['prose', lead => lead.notes],
   };
   return listOf(selection, LEAD_COLUMNS, fields, context);
@@ -102,7 +102,7 @@ export function interactionsReport(
   const time = timeReader(context);
 
   const fields: Fields<InteractionColumn, HistoryItem> = {
-    at: ['moment', ({ interaction }) => time(interaction.at)],
+    at: ['moment', ({ interaction }) => time(Date.parse(interaction.at))],
     lead: ['text', ({ patient }) => patient.name],
     phone: ['phone', ({ patient }) => formatPhone(patient.phone)],
     type: ['text', ({ interaction }) => TERMS[language].interaction[interaction.type]],
