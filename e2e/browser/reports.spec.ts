@@ -141,6 +141,28 @@ test('can be cancelled, and saves nothing when the transfer fails', async ({ pag
   expect(downloads).toHaveLength(1);
 });
 
+test('a changed choice drops the export under way, and its failure', async ({ page, clinic }) => {
+  await addLeads(clinic);
+  await signIn(page, clinic.admin, 'settings/export');
+
+  await page.route(FILE_REQUEST, route => route.abort('connectionreset'));
+  await button(page, 'Export and share').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await choose(page, 'CSV');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  // Or the list of patients would arrive while the screen says "counts only".
+  await page.route(FILE_REQUEST, () => undefined);
+  await button(page, 'Export and share').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  const dropped = page.waitForEvent('requestfailed', request => FILE_REQUEST.test(request.url()));
+  await page.getByRole('checkbox', { name: 'For outsiders' }).click();
+  await dropped;
+
+  await page.unroute(FILE_REQUEST);
+  expect((await exportFile(page)).name).toMatch(/^summary_/);
+});
+
 test('says when the period is empty, or too long for a PDF', async ({ page, clinic }) => {
   await signIn(page, clinic.admin, 'settings/export');
   await expect(page.getByText(/^No data in this period/)).toBeVisible();
@@ -187,7 +209,10 @@ test.describe('in Portuguese, dark, on a small phone', () => {
     await expect(page.getByText('1 linha · toda a clínica')).toBeVisible();
     await checkScreen(page, 'export-small-dark');
 
-    expect((await exportFile(page, 'Exportar e compartilhar')).lines).toEqual([
+    const { name, lines } = await exportFile(page, 'Exportar e compartilhar');
+    expect(name).toMatch(/^interacoes_/);
+    await expect(page.getByText(name)).toBeVisible();
+    expect(lines).toEqual([
       'Data e hora;Lead;Telefone;Tipo;Membro;Texto',
       expect.stringContaining(';Mudança de etapa;Alice Admin;Novo → Realizado'),
     ]);

@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 
 import { filterFields, lastDayField, segmentField } from '../dashboard';
-import { LANGUAGES, type Day, type Instant } from '../model';
+import { LANGUAGES, type Day, type Instant, type Language } from '../model';
 import { Refusal } from '../problems';
 import { choiceField, dayField, flagField, problem, stringField } from '../schemas';
 import type { Period } from '../time';
@@ -77,8 +77,16 @@ export function sizeRefusal(format: ReportFormat, rows: number): Refusal | undef
   return undefined;
 }
 
-export const reportFileName = (report: ReportKind, { from, to }: Period, extension: string) =>
-  `${report}_${from}_${to}.${extension}`;
+/** Without accents, which not every mail program keeps in a file's name. */
+const FILE_NAMES: Record<Language, Record<ReportKind, string>> = {
+  en: { leads: 'leads', interactions: 'interactions', summary: 'summary' },
+  'pt-BR': { leads: 'leads', interactions: 'interacoes', summary: 'resumo' },
+};
+
+export const reportFileName = (
+  { report, period, language }: { report: ReportKind; period: Period; language: Language },
+  extension: string
+) => `${FILE_NAMES[language][report]}_${period.from}_${period.to}.${extension}`;
 
 export const orientationOf = (report: ReportKind) =>
   report === 'summary' ? 'portrait' : 'landscape';
@@ -92,6 +100,7 @@ export interface ExportEntry {
   memberId: string | null;
   report: ReportKind | 'personal_data';
   format: ReportFormat;
+  /** For a summary, the leads created in its period. */
   rows: number;
   from: Day | null;
   to: Day | null;

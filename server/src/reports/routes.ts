@@ -44,9 +44,10 @@ const entryShape = objectShape<ExportEntry>({
 /** Logs the export, then sends it: no file leaves without its line in the log. */
 async function sendFile(
   { rows, file }: JobResult,
-  { report, period, memberId }: ReportOrder,
+  order: ReportOrder,
   { format, store, reply }: { format: ReportFormat; store: ClinicStore; reply: FastifyReply }
 ) {
+  const { report, period, memberId } = order;
   if (!file) throw new Error('The report came without its file');
   try {
     const { size } = await file.stat();
@@ -54,10 +55,7 @@ async function sendFile(
     reply
       .type(format === 'xlsx' ? MEDIA_TYPES.xlsx : `${MEDIA_TYPES[format]}; charset=utf-8`)
       .header('content-length', size)
-      .header(
-        'content-disposition',
-        `attachment; filename="${reportFileName(report, period, format)}"`
-      );
+      .header('content-disposition', `attachment; filename="${reportFileName(order, format)}"`);
     return file.createReadStream({ start: 0, highWaterMark: 256 * 1024 });
   } catch (error) {
     await file.close();

@@ -12,12 +12,26 @@ function shareDone(progress: ExportProgress): number {
   return progress.step === 'preparing' ? 0.1 : 0.95;
 }
 
+/** Wraps between its parts, where plain text would break inside a date. */
+function FileName({ name }: { name: string }) {
+  return (
+    <View accessible style={styles.name}>
+      {name.match(/[^_]+_?/g)?.map(part => (
+        <AppText key={part} weight="bold">
+          {part}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 /** The file that will be made, or why it cannot be, over the button that makes it. */
 export function ExportFooter({ state }: { state: ExportState }) {
   const { t } = useWords();
   const { progress, fileName, isOnline, sizeFailure, failure } = state;
   const obstacle = isOnline
-    ? (state.tooLarge ?? (state.isEmpty ? t('reports.empty') : undefined))
+    ? (state.tooLarge ??
+      (state.isEmpty ? t(state.drillDown ? 'reports.emptyList' : 'reports.empty') : undefined))
     : t('reports.offline');
 
   return (
@@ -36,7 +50,7 @@ export function ExportFooter({ state }: { state: ExportState }) {
               </AppText>
             ) : (
               <>
-                {fileName && <AppText weight="bold">{fileName}</AppText>}
+                {fileName && <FileName name={fileName} />}
                 {!fileName && !sizeFailure && <Skeleton height={20} width="80%" />}
               </>
             )}
@@ -72,5 +86,6 @@ export function ExportFooter({ state }: { state: ExportState }) {
 const styles = StyleSheet.create({
   footer: { gap: space.between },
   file: { flexDirection: 'row', alignItems: 'center', gap: space.between },
+  name: { flexDirection: 'row', flexWrap: 'wrap' },
   texts: { flex: 1, minWidth: 0, gap: 2 },
 });

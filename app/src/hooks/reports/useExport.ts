@@ -96,7 +96,12 @@ export function useExport(opening: ExportOpening | undefined) {
   const isList = report !== 'summary';
   const columns = useColumnChoice(isList ? report : 'leads');
   const size = useReportSize(scope, isOnline);
-  const run = useExportRun();
+  const run = useExportRun({
+    ...scope,
+    format,
+    lang: language,
+    ...(isList ? { columns: columns.chosen.join(',') } : { outsiders }),
+  });
 
   const rows = size.data?.rows;
   const refusal = isList && rows !== undefined ? sizeRefusal(format, rows) : undefined;
@@ -124,7 +129,9 @@ export function useExport(opening: ExportOpening | undefined) {
           : formatPeriod(opening.period, language),
       },
     columns: isList ? columns : undefined,
-    fileName: size.data && reportFileName(report, size.data, format === 'html' ? 'pdf' : format),
+    fileName:
+      size.data &&
+      reportFileName({ report, period: size.data, language }, format === 'html' ? 'pdf' : format),
     description: description.filter(Boolean).join(' · '),
     isEmpty: rows === 0,
     tooLarge: refusal && describeProblem(refusal, language),
@@ -133,13 +140,6 @@ export function useExport(opening: ExportOpening | undefined) {
     unsent: pending + review,
     // A summary without new leads still has its other figures.
     canExport: isOnline && columns.isReady && !refusal && !(isList && rows === 0),
-    start: () =>
-      run.start({
-        ...scope,
-        format,
-        lang: language,
-        ...(isList ? { columns: columns.chosen.join(',') } : { outsiders }),
-      }),
   };
 }
 

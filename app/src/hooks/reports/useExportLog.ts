@@ -24,7 +24,10 @@ export function useExportLog() {
   const worded = ({ number, at, memberId, report, format, rows, from, to }: ExportEntry) => ({
     number,
     title: `${t(`reports.report_${report}`)} · ${t(`reports.format_${format}`)}`,
-    what: [t('reports.rows', plural(rows)), from && to && formatPeriod({ from, to }, language)]
+    what: [
+      t(report === 'summary' ? 'reports.leads' : 'reports.rows', plural(rows)),
+      from && to && formatPeriod({ from, to }, language),
+    ]
       .filter(Boolean)
       .join(' · '),
     who: memberId ? names.member(memberId) : t('reports.operator'),

@@ -6,13 +6,15 @@ import { ApiFailure } from '@/services/api';
 import { reportCalls, type ExportProgress } from '@/services/reports/reportCalls';
 import { haptics } from '@/utils/haptics';
 
-/** One export at a time, from the request to the share sheet. Leaving the screen cancels it. */
-export function useExportRun() {
+/**
+ * One export at a time, from the request to the share sheet. Leaving the screen or changing the
+ * query cancels it, so that the file which is shared is always the one that the screen describes.
+ */
+export function useExportRun(query: ReportQuery) {
   const { t } = useWords();
   const running = useRef<AbortController>(undefined);
   const [progress, setProgress] = useState<ExportProgress>();
   const [failure, setFailure] = useState<string>();
-  useEffect(() => () => running.current?.abort(), []);
 
   const cancel = () => {
     running.current?.abort();
@@ -20,7 +22,16 @@ export function useExportRun() {
     setProgress(undefined);
   };
 
-  const start = async (query: ReportQuery) => {
+  const queryText = JSON.stringify(query);
+  useEffect(
+    () => () => {
+      cancel();
+      setFailure(undefined);
+    },
+    [queryText]
+  );
+
+  const start = async () => {
     if (running.current) return;
     running.current = new AbortController();
     const { signal } = running.current;

@@ -15,7 +15,7 @@ export const reportsStrings = {
   format_json: ['JSON', 'JSON'],
   columns: ['Columns', 'Colunas'],
   columnsChosen: ['{{chosen}} of {{all}}', '{{chosen}} de {{all}}'],
-  leaveOutImported: ['Leave out imported leads', 'Deixar de fora os importados'],
+  leaveOutImported: ['Leave out imported leads', 'Não incluir leads importados'],
   outsiders: ['For outsiders', 'Para terceiros'],
   outsidersHint: [
     'A summary with counts only: no patients and no staff names.',
@@ -40,6 +40,7 @@ export const reportsStrings = {
     'No data in this period. Try a longer one, or fewer filters.',
     'Sem dados neste período. Tente um período maior ou menos filtros.',
   ],
+  emptyList: ['There are no leads in this list.', 'Não há leads nesta lista.'],
   offline: [
     'Exporting needs a connection. Try again once you are back online.',
     'Para exportar é preciso estar conectado. Tente de novo quando a conexão voltar.',

@@ -20,7 +20,7 @@ export function ExportLogScreen({ navigation }: ScreenProps<'ExportLog'>) {
   const refreshControl = usePullToRefresh(refresh);
   const placeholder = entries ? (
     <StateMessage
-      icon="time-outline"
+      icon="list-outline"
       title={t('reports.logEmpty')}
       message={t('reports.logEmptyHint')}
     />

@@ -34,7 +34,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
       actions={
         isAdmin && (
           <RoundButton
-            icon="time-outline"
+            icon="list-outline"
             label={t('reports.log')}
             onPress={() => navigation.navigate('ExportLog')}
           />
