@@ -81,6 +81,11 @@ test('a reset link sets a new password, also on a device that is signed in', asy
 }) => {
   const { email } = clinic.admin;
   await signIn(page, clinic.admin);
+  await page.goto('/app/reset-password');
+  await field(page, 'New password').fill(PASSWORD);
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByText('Check that it is complete')).toBeVisible();
+
   await page.goto((await server.operator.post('/operator/password-resets', { email })).body.url);
   await field(page, 'New password').fill(PASSWORD);
   await checkScreen(page, 'reset-password');

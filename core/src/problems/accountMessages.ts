@@ -13,8 +13,8 @@ export const accountMessages = {
   no_such_account: ['No account has this email.', 'Nenhuma conta tem este e-mail.'],
   already_member: ['This person is already on the team.', 'Esta pessoa já faz parte da equipe.'],
   link_invalid: [
-    'This link has expired or was already used. Ask for a new one.',
-    'Este link expirou ou já foi usado. Peça um novo.',
+    'This link has expired or was already used. Check that it is complete, or ask for a new one.',
+    'Este link expirou ou já foi usado. Confira se está completo ou peça um novo.',
   ],
   account_password_needed: [
     "This email already has an account. Type that account's password.",

@@ -50,6 +50,7 @@ export const authStrings = {
   clinicName: ['Clinic name', 'Nome da clínica'],
   timeZone: ['Time zone', 'Fuso horário'],
   yourName: ['Your name', 'Seu nome'],
+  haveAccount: ['I already have an account', 'Já tenho uma conta'],
   setupSubmit: ['Create clinic', 'Criar clínica'],
 
   linkTitle: ['Link your account', 'Vincule sua conta'],

@@ -20,7 +20,7 @@ export const settingsStrings = {
   passwordChanged: ['Password changed', 'Senha alterada'],
   signOutHint: [
     'Unsent changes wait here for your next sign-in.',
-    'As alterações não enviadas esperam aqui até você entrar de novo.',
+    'As alterações não enviadas ficam guardadas até você entrar de novo.',
   ],
   deleteAccount: ['Delete my account', 'Excluir minha conta'],
   deleteAccountMessage: [
@@ -53,14 +53,14 @@ export const settingsStrings = {
   revokeInvite: ['Cancel the invite to {{name}}', 'Cancelar o convite de {{name}}'],
   role: ['Role', 'Função'],
   roleHint: [
-    'Staff work all the clinic’s leads. Admins also manage the team, catalogs and data.',
-    'Atendentes trabalham todos os leads. Administradores também cuidam da equipe, dos catálogos e dos dados.',
+    'Staff work on all the clinic’s leads. Admins also manage the team, catalogs and data.',
+    'Atendentes cuidam de todos os leads. Administradores também gerenciam a equipe, os catálogos e os dados.',
   ],
   sendLink: [
     'Send this link to {{email}}. It works once, until {{expiry}}, and is shown only now.',
     'Envie este link para {{email}}. Ele vale uma vez, até {{expiry}}, e só aparece agora.',
   ],
-  inviteSubject: ['Join the team at {{clinic}}', 'Entre para a equipe de {{clinic}}'],
+  inviteSubject: ['Join the team at {{clinic}}', 'Convite para a equipe: {{clinic}}'],
   resetSubject: ['Reset your password at {{clinic}}', 'Redefina sua senha em {{clinic}}'],
   copyLink: ['Copy link', 'Copiar link'],
   copied: ['Copied', 'Copiado'],
@@ -78,6 +78,10 @@ export const settingsStrings = {
   isDeactivated: [
     'This person has no access. Their work stays in the history and the dashboard.',
     'Esta pessoa não tem acesso. O trabalho dela continua no histórico e no painel.',
+  ],
+  onlyAdmin: [
+    'You are this clinic’s only admin. To step down, make someone else an admin first.',
+    'Só você administra esta clínica. Para deixar a função, antes torne outra pessoa administradora.',
   ],
   reactivate: ['Reactivate', 'Reativar'],
   noSuchMember: ['This person is not on the team', 'Esta pessoa não está na equipe'],
@@ -97,8 +101,8 @@ export const settingsStrings = {
 
   lossReasons: ['Loss reasons', 'Motivos de perda'],
   lossReasonsHint: [
-    'Asked when a lead moves to Lost. Leads already lost keep the reason that they were given.',
-    'Pedidos quando um lead vai para Perdido. Os leads já perdidos mantêm o motivo que receberam.',
+    'One is chosen when a lead moves to Lost. Leads already lost keep the reason that they were given.',
+    'Um deles é escolhido quando um lead vai para Perdido. Os leads já perdidos mantêm o motivo que receberam.',
   ],
   addReason: ['Add reason', 'Adicionar motivo'],
   renameReason: ['Rename reason', 'Renomear motivo'],
@@ -144,7 +148,7 @@ export const settingsStrings = {
   eraseTitle: ['Erase {{name}}?', 'Apagar {{name}}?'],
   eraseMessage: [
     'This happens at once and cannot be undone, even from a backup.',
-    'Isto é imediato e não pode ser desfeito, nem com um backup.',
+    'A exclusão é imediata e não pode ser desfeita, nem com um backup.',
   ],
   erase: ['Erase', 'Apagar'],
   erased: ['Personal data erased', 'Dados pessoais apagados'],

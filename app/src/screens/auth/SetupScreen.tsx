@@ -29,7 +29,7 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>) {
         onSubmitEditing={form.submit}
       />
       <SubmitButton label={t('auth.setupSubmit')} form={form} />
-      <LeaveLink />
+      <LeaveLink label={t('auth.haveAccount')} />
     </AuthFrame>
   );
 }

@@ -1,5 +1,4 @@
 import { ROLES, type Member } from '@clinic-crm/core/model';
-import { describeProblem } from '@clinic-crm/core/problems';
 import { useState } from 'react';
 
 import { FailureBanner } from '@/components/auth/SubmitButton';
@@ -35,21 +34,24 @@ export function TeamMemberScreen({ route }: ScreenProps<'TeamMember'>) {
 }
 
 function MemberActions({ member }: { member: Member }) {
-  const { t, terms, language } = useWords();
+  const { t, terms } = useWords();
   const { change, resetLink, isMe, isLastAdmin } = useTeamMember(member);
   const [deactivating, setDeactivating] = useState(false);
 
-  if (isLastAdmin) return <Banner message={describeProblem({ code: 'last_admin' }, language)} />;
+  if (isLastAdmin) return <Banner message={t('settings.onlyAdmin')} />;
   if (!member.active) {
     return (
       <>
         <Banner message={t('settings.isDeactivated')} />
         <FailureBanner message={change.failure} />
-        <ActionButton
-          label={t('settings.reactivate')}
-          busy={change.busy}
-          onPress={() => change.run({ active: true })}
-        />
+        {/* A deleted account leaves no email, and nobody to bring back. */}
+        {member.email !== '' && (
+          <ActionButton
+            label={t('settings.reactivate')}
+            busy={change.busy}
+            onPress={() => change.run({ active: true })}
+          />
+        )}
       </>
     );
   }
