@@ -35,7 +35,19 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// The preset reports no real version, and libraries then reach for APIs that are gone.
+const { Platform, ReactNativeVersion } = require('react-native');
+
+const { major, minor, patch } = ReactNativeVersion;
+Platform.constants.reactNativeVersion = { major, minor, patch };
+
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// Lists, transitions, toasts and queries all update on timers. Fake ones fire only while a test
+// waits, inside `act`, and none outlives its test.
+if (expect.getState().testPath.endsWith('.tsx')) {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+}
 
 // Unused results would be kept on timers, which stop Jest from exiting.
 const { queryClient } = require('@/services/api/queryClient');
