@@ -1,6 +1,8 @@
+import { addLead } from '../../server/src/testing/leadCalls';
 import { cardIn, columnOf, countOf, dragToTray, liftCard, trayOf } from '../support/board';
+import { choose, press } from '../support/controls';
 import { centerOf, checkScreen, expect, signIn, swipe, test } from '../support/fixtures';
-import { addLead, choose, leadsOnServer, press } from '../support/leads';
+import { leadsOnServer } from '../support/leads';
 
 test('a drop stays put while the server is slow, and can be undone', async ({ page, clinic }) => {
   await addLead(clinic.admin, { name: 'Ana Teste' });

@@ -1,8 +1,9 @@
 import { linkWhatsApp } from '../../server/src/whatsapp/__tests__/support';
 import { postSigned, textDelivery } from '../../server/src/whatsapp/testDelivery';
+import { press } from '../support/controls';
 import { checkScreen, expect, signIn, test } from '../support/fixtures';
 import { chooseFile } from '../support/imports';
-import { leadsOnServer, press } from '../support/leads';
+import { leadsOnServer } from '../support/leads';
 
 const OLD_BASE = [
   'Quem;Celular;Origem',

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { addLead, moveLead } from '../../server/src/testing/leadCalls';
 import { cardIn, countOf } from '../support/board';
+import { choose, field, press } from '../support/controls';
 import { checkScreen, expect, signIn, test } from '../support/fixtures';
-import { addLead, choose, leadsOnServer, press, textbox, typeNewLead } from '../support/leads';
+import { leadsOnServer, typeNewLead } from '../support/leads';
 
 const entry = (page: Page, type: string) => page.getByRole('group', { name: type, exact: true });
 const summary = (page: Page) => page.getByRole('group', { name: 'Stage and owner' });
@@ -16,15 +18,15 @@ test('the form names each mistake, keeps the typing, and saves every field', asy
   await signIn(page, clinic.admin);
 
   await typeNewLead(page, ' ', '91234-5678');
-  await textbox(page, 'Notes').fill('Prefers mornings');
+  await field(page, 'Notes').fill('Prefers mornings');
   await press(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText([/is required/, /area code is missing/]);
   await checkScreen(page, 'lead-form-errors');
   await press(page, 'Back');
   await press(page, 'Keep editing');
 
-  await textbox(page, 'Name').fill('Inês Araújo');
-  await textbox(page, 'Phone').fill('(31) 8888-7777');
+  await field(page, 'Name').fill('Inês Araújo');
+  await field(page, 'Phone').fill('(31) 8888-7777');
   await choose(page, 'Referral');
   await press(page, 'Exams: Choose');
   await page.getByRole('checkbox', { name: 'Ultrasound' }).click();
@@ -83,7 +85,7 @@ test('an admin merges from the duplicate sheet, and a colleague follows', async 
   await signIn(page, clinic.admin);
 
   await typeNewLead(page, 'Ana T. Silva', kept.phone!);
-  await textbox(page, 'Notes').fill('Second notes');
+  await field(page, 'Notes').fill('Second notes');
   await press(page, 'Save');
   await press(page, 'Merge');
   const sheet = page.getByRole('dialog', { name: 'Merge into this lead?' });
@@ -107,7 +109,7 @@ test('a lead is worked from its own screen', async ({ page, context, clinic }) =
     await choose(page, 'Note');
     await press(page, 'Save');
     await expect(page.getByRole('alert')).toHaveText('This field is required.');
-    await textbox(page, 'What happened').fill('Asked for a quote');
+    await field(page, 'What happened').fill('Asked for a quote');
     await checkScreen(page, 'log-interaction');
     await press(page, 'Close');
     await press(page, 'Keep editing');
@@ -148,7 +150,7 @@ test('a lead is worked from its own screen', async ({ page, context, clinic }) =
     await page.getByLabel('Due: Time').fill('07:45');
     await press(page, 'Save');
     await press(page, 'Edit');
-    await textbox(page, 'Name').fill('Ana Teste Silva');
+    await field(page, 'Name').fill('Ana Teste Silva');
     await press(page, 'Save');
     await expect(page.getByRole('heading', { name: 'Ana Teste Silva' })).toBeVisible();
     await choose(page, 'Info');
@@ -165,11 +167,15 @@ test('a lead is worked from its own screen', async ({ page, context, clinic }) =
 });
 
 test('a new request from a finished lead is a lead of its own', async ({ page, clinic }) => {
-  const done = await addLead(clinic.admin, { name: 'Ana Teste' }, { stage: 'done' });
+  const done = await moveLead(
+    clinic.admin,
+    await addLead(clinic.admin, { name: 'Ana Teste' }),
+    'done'
+  );
   await signIn(page, clinic.admin, `funnel/lead/${done.id}`);
 
   await press(page, 'New request');
-  await expect(textbox(page, 'Name')).toHaveValue('Ana Teste');
+  await expect(field(page, 'Name')).toHaveValue('Ana Teste');
   await press(page, 'Save');
 
   await expect(summary(page).getByRole('heading')).toHaveText('New');
@@ -181,7 +187,7 @@ test('an open form closes when its patient is erased', async ({ page, clinic }) 
   const lead = await addLead(clinic.admin, { name: 'Ana Teste' });
   await signIn(page, await clinic.addMember({ role: 'staff' }), `funnel/lead/${lead.id}`);
   await press(page, 'Edit');
-  await textbox(page, 'Notes').fill('Half a sentence');
+  await field(page, 'Notes').fill('Half a sentence');
 
   await clinic.admin.post(`/leads/${lead.id}/erase`, {});
 
@@ -191,7 +197,7 @@ test('an open form closes when its patient is erased', async ({ page, clinic }) 
 
 test('the list searches, filters and sorts', async ({ page, clinic }) => {
   const first = await addLead(clinic.admin, { name: 'João Gonçalves', phone: '21998765432' });
-  await addLead(clinic.admin, { name: 'Márcia Lima' }, { stage: 'done' });
+  await moveLead(clinic.admin, await addLead(clinic.admin, { name: 'Márcia Lima' }), 'done');
   await clinic.admin.post(`/leads/${first.id}/interactions`, { type: 'call' });
   await signIn(page, clinic.admin);
   const rows = page.getByRole('button', { name: /\d{4}-\d{4} / });
@@ -212,4 +218,26 @@ test('the list searches, filters and sorts', async ({ page, clinic }) => {
   await expect(rows).toHaveText([/João/]);
   await rows.click();
   await expect(page.getByRole('heading', { name: 'João Gonçalves' })).toBeVisible();
+});
+
+test('a reminder for Today starts at the next hour once the morning has gone', async ({
+  page,
+  server,
+  clinic,
+}) => {
+  const afternoon = '2027-03-10T17:20:00.000Z';
+  server.clock.set(afternoon);
+  await page.clock.install({ time: afternoon });
+  const lead = await addLead(clinic.admin);
+  await signIn(page, clinic.admin, `leads/lead/${lead.id}`);
+  await press(page, 'Add reminder');
+  await press(page, 'Today');
+  await expect(page.getByLabel('Due: Time')).toHaveValue('15:00');
+  await expect(page.getByLabel('Due: Date')).toHaveValue('2027-03-10');
+});
+
+test('a wide screen shows every stage’s chip to a mouse', async ({ clinic, openDevice }) => {
+  const desk = { viewport: { width: 1280, height: 800 }, hasTouch: false, locale: 'pt-BR' };
+  const page = await openDevice(clinic.admin, { path: 'leads', ...desk });
+  await expect(page.getByRole('radio', { name: 'Perdido' })).toBeInViewport({ ratio: 0.99 });
 });

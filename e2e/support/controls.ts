@@ -9,3 +9,8 @@ export const heading = (page: Page, name: string) =>
 /** Screens below the top of a stack stay in the page, with their fields. */
 export const field = (within: Page | Locator, label: string) =>
   within.getByRole('textbox', { name: label, exact: true });
+
+export const press = (within: Page | Locator, name: string) => button(within, name).click();
+
+export const choose = (within: Page | Locator, name: string) =>
+  within.getByRole('radio', { name, exact: true }).click();

@@ -4,8 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { button } from './controls';
 
-export const choose = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
+export { choose } from './controls';
 
 /** Presses the export button, and gives the file that the browser downloads. */
 export async function exportFile(page: Page, buttonName = 'Export and share') {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { press, textbox } from './leads';
+import { field, press } from './controls';
 
 /** The status line under the title of the tab in view. */
 export const statusLine = (page: Page) => page.getByRole('button', { name: /^Sync: / });
@@ -11,7 +11,7 @@ export const pendingMarks = (scope: Pick<Page, 'getByText'>) =>
 /** From a lead's screen. */
 export async function logNote(page: Page, text: string): Promise<void> {
   await press(page, 'Log interaction');
-  await textbox(page, 'What happened').fill(text);
+  await field(page, 'What happened').fill(text);
   await press(page.getByRole('dialog'), 'Save');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
@@ -19,5 +19,5 @@ export async function logNote(page: Page, text: string): Promise<void> {
 /** Opens the form from a lead's screen and types, without saving. */
 export async function typeNotes(page: Page, notes: string): Promise<void> {
   await press(page, 'Edit');
-  await textbox(page, 'Notes').fill(notes);
+  await field(page, 'Notes').fill(notes);
 }

@@ -1,6 +1,7 @@
 import { cardIn, columnOf, countOf } from '../../support/board';
+import { press } from '../../support/controls';
 import { checkScreen, expect, signIn, test } from '../../support/fixtures';
-import { leadsOnServer, press, typeNewLead } from '../../support/leads';
+import { leadsOnServer, typeNewLead } from '../../support/leads';
 
 test('1. a first lead appears in New with count 1', async ({ page, clinic }) => {
   await signIn(page, clinic.admin);

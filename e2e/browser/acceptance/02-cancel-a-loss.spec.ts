@@ -1,6 +1,8 @@
+import { addLead } from '../../../server/src/testing/leadCalls';
 import { cardIn, columnOf, countOf, dragToTray } from '../../support/board';
+import { press } from '../../support/controls';
 import { checkScreen, expect, signIn, test } from '../../support/fixtures';
-import { addLead, leadsOnServer, press } from '../../support/leads';
+import { leadsOnServer } from '../../support/leads';
 
 test('2. cancelling the loss reason leaves the lead in New', async ({ page, clinic }) => {
   await addLead(clinic.admin, { name: 'Ana Teste' });

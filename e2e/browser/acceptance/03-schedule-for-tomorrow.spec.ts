@@ -1,9 +1,10 @@
 import { DEFAULT_TIME_ZONE } from '@clinic-crm/core/model';
 import { HOUR_MS, shiftDay, shiftInstant, zoneOf } from '@clinic-crm/core/time';
 
+import { addLead, moveLead } from '../../../server/src/testing/leadCalls';
 import { cardIn, columnOf, dragToTray } from '../../support/board';
+import { press } from '../../support/controls';
 import { checkScreen, expect, signIn, test } from '../../support/fixtures';
-import { addLead, press } from '../../support/leads';
 
 for (const hour of [9, 15]) {
   test(`3. at ${hour}:00, scheduling for tomorrow 10:00 sets a reminder for today 10:00`, async ({
@@ -15,7 +16,7 @@ for (const hour of [9, 15]) {
     const today = shiftDay(zone.dayOf(Date.now()), 1);
     const todayAt = (hours: number) => shiftInstant(zone.startOf(today), hours * HOUR_MS);
     server.clock.set(todayAt(hour));
-    await addLead(clinic.admin, { name: 'Ana Teste' }, { stage: 'negotiating' });
+    await moveLead(clinic.admin, await addLead(clinic.admin, { name: 'Ana Teste' }), 'negotiating');
     await signIn(page, clinic.admin);
 
     await dragToTray(page, cardIn(page, 'Ana Teste'), 'Scheduled');

@@ -1,5 +1,7 @@
+import { addLead } from '../../../server/src/testing/leadCalls';
+import { press } from '../../support/controls';
 import { checkScreen, expect, signIn, test } from '../../support/fixtures';
-import { addLead, leadsOnServer, press, typeNewLead } from '../../support/leads';
+import { leadsOnServer, typeNewLead } from '../../support/leads';
 
 test('4. the same phone, typed another way, opens the duplicate sheet', async ({
   page,

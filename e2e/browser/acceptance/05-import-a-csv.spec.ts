@@ -1,6 +1,7 @@
+import { press } from '../../support/controls';
 import { checkScreen, expect, signIn, test } from '../../support/fixtures';
 import { chooseFile } from '../../support/imports';
-import { leadsOnServer, press } from '../../support/leads';
+import { leadsOnServer } from '../../support/leads';
 
 test('5. a three-row CSV gives 1 created, 1 skipped and 1 failed (row 3)', async ({
   page,

@@ -1,5 +1,7 @@
+import { addLead } from '../../../server/src/testing/leadCalls';
+import { choose, press } from '../../support/controls';
 import { checkScreen, expect, signIn, test } from '../../support/fixtures';
-import { addLead, choose, leadsOnServer, press } from '../../support/leads';
+import { leadsOnServer } from '../../support/leads';
 import { typeNotes } from '../../support/sync';
 
 test('8. when two members edit one lead, the second save shows "Updated by another member"', async ({

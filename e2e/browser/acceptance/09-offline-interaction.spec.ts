@@ -1,5 +1,5 @@
+import { addLead } from '../../../server/src/testing/leadCalls';
 import { expect, signIn, test } from '../../support/fixtures';
-import { addLead } from '../../support/leads';
 import { logNote, pendingMarks } from '../../support/sync';
 
 test('9. an interaction added offline shows as pending, then syncs', async ({

@@ -1,8 +1,8 @@
 import { DAY_MS, toInstant } from '@clinic-crm/core/time';
 
 import { addLead } from '../../../server/src/testing/leadCalls';
-import { button } from '../../support/controls';
-import { choose, exportFile } from '../../support/exports';
+import { button, choose } from '../../support/controls';
+import { exportFile } from '../../support/exports';
 import { expect, openTab, signIn, test } from '../../support/fixtures';
 
 test('11. a period with two leads exports as a header and two rows', async ({ page, clinic }) => {

@@ -1,4 +1,4 @@
-import type { Lead } from '@clinic-crm/core/model';
+import type { Lead, Stage } from '@clinic-crm/core/model';
 import type { InteractionsPage, LeadsPage } from '@clinic-crm/core/sync';
 
 import type { apiClient } from './apiClient';
@@ -17,6 +17,13 @@ export async function addLead(
   const body = { name: 'Ana Teste', phone, ...fields };
   const answer = await client.post<{ lead: Lead }>('/leads', body, headers);
   if (answer.status !== 201) throw new Error(`The lead was refused: ${answer.bytes.toString()}`);
+  return answer.body.lead;
+}
+
+/** Moves a lead as it stands to a stage that asks for nothing else. */
+export async function moveLead(client: Client, { id, version }: Lead, stage: Stage): Promise<Lead> {
+  const answer = await client.patch<{ lead: Lead }>(`/leads/${id}`, { version, stage });
+  if (answer.status !== 200) throw new Error(`The move was refused: ${answer.bytes.toString()}`);
   return answer.body.lead;
 }
 
