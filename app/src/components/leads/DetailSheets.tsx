@@ -25,13 +25,13 @@ export function DetailSheets({ detail }: { detail: LeadDetail }) {
   const { lead } = sheet;
   switch (sheet.kind) {
     case 'log':
-      return <InteractionSheet leadId={lead.id} onClose={closeSheet} />;
+      return <InteractionSheet lead={lead} onClose={closeSheet} />;
     case 'reminder':
       return <ReminderSheet lead={lead} onClose={closeSheet} />;
     case 'take':
       return <TakeSheet lead={lead} onClose={closeSheet} />;
     case 'delete':
-      return <DeleteSheet lead={lead} onDelete={detail.remove} onClose={closeSheet} />;
+      return <DeleteSheet lead={lead} onDelete={() => detail.remove(lead)} onClose={closeSheet} />;
     case 'merge':
       return (
         <MergeSheet
@@ -50,12 +50,15 @@ function ReminderSheet({ lead, onClose }: SheetProps) {
   const [kind, setKind] = useState<ReminderKind>('follow_up');
   const add = async (dueAt: Instant) => {
     const reminderId = engine.newId();
-    await engine.submit({
-      type: 'addReminder',
-      leadId: lead.id,
-      reminderId,
-      fields: { kind, dueAt },
-    });
+    await engine.submit(
+      {
+        type: 'addReminder',
+        leadId: lead.id,
+        reminderId,
+        fields: { kind, dueAt },
+      },
+      { opened: lead }
+    );
     onClose();
     showToast({ message: t('leads.reminderAdded') });
   };

@@ -11,13 +11,14 @@ import {
 import { useInteractionForm } from '@/hooks/leads/useInteractionForm';
 import { useDirectory } from '@/hooks/sync';
 import { useWords } from '@/i18n';
+import type { VisibleLead } from '@/services/replica';
 
 import { INTERACTION_ICONS } from './leadIcons';
 
-export function InteractionSheet({ leadId, onClose }: { leadId: string; onClose: () => void }) {
+export function InteractionSheet({ lead, onClose }: { lead: VisibleLead; onClose: () => void }) {
   const { t, terms } = useWords();
   const { timeZone } = useDirectory().clinic;
-  const { control, busy, failure, hasText, save } = useInteractionForm(leadId, onClose);
+  const { control, busy, failure, hasText, save } = useInteractionForm(lead, onClose);
   const types = LOGGED_TYPES.map(type => ({
     value: type,
     label: terms.interaction[type],

@@ -7,12 +7,13 @@ import type { InferType } from 'yup';
 import { useAction } from '@/hooks/forms/useAction';
 import { useSyncEngine } from '@/hooks/sync';
 import { useWords } from '@/i18n';
+import type { VisibleLead } from '@/services/replica';
 
 const schema = interactionFieldsSchema.shape({ at: instantField().required() });
 
 type Values = InferType<typeof schema>;
 
-export function useInteractionForm(leadId: string, onSaved: () => void) {
+export function useInteractionForm(lead: VisibleLead, onSaved: () => void) {
   const engine = useSyncEngine();
   const { t } = useWords();
   const [openedAt] = useState(() => engine.now());
@@ -34,8 +35,8 @@ export function useInteractionForm(leadId: string, onSaved: () => void) {
     }
     const interactionId = engine.newId();
     await engine.submit(
-      { type: 'logInteraction', leadId, interactionId, fields },
-      { at: backdated }
+      { type: 'logInteraction', leadId: lead.id, interactionId, fields },
+      { at: backdated, opened: lead }
     );
     onSaved();
   };

@@ -71,8 +71,8 @@ export function useLeadDetail(leadId: string) {
       await merge(leadId, other.id);
       closeSheet();
     },
-    remove: async () => {
-      await engine.submit({ type: 'deleteLead', leadId });
+    remove: async (opened: VisibleLead) => {
+      await engine.submit({ type: 'deleteLead', leadId }, { opened });
       closeSheet();
       navigation.goBack();
     },
