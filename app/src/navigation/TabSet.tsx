@@ -11,7 +11,7 @@ import { useMembership } from '@/hooks/session';
 import { useDirectory } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 import { session } from '@/services/session';
-import { themedStyles, typeface, usePalette } from '@/theme';
+import { themedStyles, typeface, useIsNarrow, usePalette } from '@/theme';
 
 import { TABS, type Tab } from './registry';
 import { stackOptions } from './stackOptions';
@@ -57,6 +57,7 @@ export function TabSet({ onOpenLead }: TabSetProps) {
   const palette = usePalette();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const dueCount = useDueReminderCount();
   useFreshRole();
   useReminderNotices(onOpenLead);
@@ -69,7 +70,9 @@ export function TabSet({ onOpenLead }: TabSetProps) {
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.muted,
-        tabBarLabelStyle: styles.label,
+        // Five labels leave no room to grow. As in iOS's own tab bar, they keep their size.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],
         tabBarBadgeStyle: styles.badge,
       }}
     >
@@ -118,5 +121,6 @@ const useStyles = themedStyles(palette => ({
     fontSize: 12,
     lineHeight: 16,
   },
+  narrowLabel: { fontSize: 11 },
   hidden: { display: 'none' },
 }));

@@ -28,7 +28,7 @@ export const portugueseWords: DashboardWords = {
   },
   counted: {
     conversionRate:
-      'A parcela dos leads criados no período que chegou a Realizado ou Pós-atendimento, mesmo que tenha sido perdida depois.',
+      'Percentual dos leads criados no período que chegaram a Realizado ou Pós-atendimento, mesmo que tenham sido perdidos depois.',
     created: 'Leads criados no período, no horário da clínica, exceto os excluídos.',
     doneInPeriod:
       'Leads que chegaram pela primeira vez a Realizado ou Pós-atendimento no período, seja qual for a data de criação.',
@@ -40,7 +40,7 @@ export const portugueseWords: DashboardWords = {
     timeToDone:
       'A mediana do tempo entre a criação do lead e a primeira vez que ele chegou a Realizado ou Pós-atendimento, sem os importados.',
     previous:
-      'O mesmo número de dias logo antes (para um mês inteiro, o mês anterior), tal como estava naquela altura, para que leads mais antigos não levem vantagem.',
+      'O mesmo número de dias logo antes (para um mês inteiro, o mês anterior), com os números que tinha no mesmo ponto, para que leads mais antigos não levem vantagem.',
     waiting:
       'Leads de toda a clínica, de qualquer etapa e período, cuja última mensagem veio depois da última ação da equipe.',
     stalled:
@@ -53,9 +53,9 @@ export const portugueseWords: DashboardWords = {
     timeInStage:
       'A mediana do tempo passado em uma etapa pelos leads que já saíram dela, sem os importados.',
     stages: 'A etapa em que está agora cada lead criado no período.',
-    sources: 'Os leads do período por origem, com a parcela que converteu.',
+    sources: 'Os leads do período por origem, com a taxa de conversão.',
     exams:
-      'Os leads do período por exame, com a parcela que converteu; um lead conta em cada um dos seus exames.',
+      'Os leads do período por exame, com a taxa de conversão; um lead conta em cada um dos seus exames.',
     lossReasons:
       'Os leads do período que agora estão em Perdido, por motivo e pela etapa em que estavam.',
     team: 'Cada lead conta para o seu responsável atual, inclusive membros desativados.',

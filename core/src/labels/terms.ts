@@ -72,7 +72,7 @@ export const TERMS: Record<Language, Terms> = {
       stage_change: 'Mudança de etapa',
       inbound_message: 'Mensagem recebida',
     },
-    reminder: { follow_up: 'Retorno', appointment: 'Agendamento' },
+    reminder: { follow_up: 'Retomar contato', appointment: 'Agendamento' },
     role: { admin: 'Administrador', staff: 'Atendente' },
     defaultLossReasons: [
       'Preço',

@@ -60,18 +60,27 @@ export function ActionButton({
   );
 }
 
-/** Buttons of equal width, side by side. */
+/** Buttons side by side. Short ones are equally wide; long ones take more room, or stack. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={rowStyles.row}>
-      {Children.map(children, child => child && <View style={rowStyles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        child =>
+          child && (
+            <View style={rowStyles.cell}>
+              <View style={rowStyles.leastWidth}>{child}</View>
+            </View>
+          )
+      )}
     </View>
   );
 }
 
 const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.between },
-  cell: { flexGrow: 1, flexBasis: 110 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  leastWidth: { minWidth: 116 },
 });
 
 const useStyles = themedStyles(palette => ({

@@ -60,7 +60,7 @@ const useStyles = themedStyles(palette => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
+    flexBasis: 220,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWords } from '@/i18n';
-import { space } from '@/theme';
+import { space, useIsNarrow } from '@/theme';
 
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -24,6 +24,7 @@ export function ScreenFrame(props: ScreenFrameProps) {
   const { title, subtitle, onBack, actions, footer, width = 'reading', children } = props;
   const { t } = useWords();
   const insets = useSafeAreaInsets();
+  const innerTitle = useIsNarrow() ? styles.narrowTitle : styles.innerTitle;
   const safeArea = {
     paddingTop: insets.top + space.md,
     paddingLeft: insets.left,
@@ -38,7 +39,7 @@ export function ScreenFrame(props: ScreenFrameProps) {
               <RoundButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
             )}
             <View style={styles.titles}>
-              <AppText variant="title" numberOfLines={2} style={onBack && styles.innerTitle}>
+              <AppText variant="title" numberOfLines={2} style={onBack && innerTitle}>
                 {title}
               </AppText>
               {typeof subtitle === 'string' ? <AppText tone="muted">{subtitle}</AppText> : subtitle}
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, minWidth: 0 },
   innerTitle: { fontSize: 22, lineHeight: 27 },
+  narrowTitle: { fontSize: 18, lineHeight: 23 },
   actions: { flexDirection: 'row', gap: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.between },
 });

@@ -11,13 +11,20 @@ interface SectionHeadingProps {
   count?: number;
   dotColor?: string;
   action?: ReactNode;
+  /** `small` keeps to one line, for headings that stand side by side. */
+  size?: 'regular' | 'small';
 }
 
-export function SectionHeading({ title, count, dotColor, action }: SectionHeadingProps) {
+export function SectionHeading({ title, count, dotColor, action, size }: SectionHeadingProps) {
+  const isSmall = size === 'small';
   return (
     <View style={styles.row}>
       {dotColor && <Dot color={dotColor} />}
-      <AppText variant="heading" style={styles.title}>
+      <AppText
+        variant="heading"
+        numberOfLines={isSmall ? 1 : undefined}
+        style={[styles.title, isSmall && styles.small]}
+      >
         {title}
       </AppText>
       {count !== undefined && <CountBadge count={count} />}
@@ -29,6 +36,7 @@ export function SectionHeading({ title, count, dotColor, action }: SectionHeadin
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flexShrink: 1 },
+  small: { fontSize: 15 },
   // A 44 px button must not make the heading taller than its neighbours.
   action: { marginLeft: 'auto', marginVertical: -10 },
 });

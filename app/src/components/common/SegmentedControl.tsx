@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useHasLargeText } from '@/theme';
 import { haptics } from '@/utils/haptics';
 
 import { AppText } from './AppText';
@@ -22,6 +22,7 @@ interface SegmentedControlProps<T> {
 export function SegmentedControl<T>(props: SegmentedControlProps<T>) {
   const { label, showLabel, options, value, onChange } = props;
   const styles = useStyles();
+  const inPairs = useHasLargeText();
   const fitsEvenly = options.every(option => option.label.length * options.length <= EVEN_LETTERS);
   const control = (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -37,7 +38,7 @@ export function SegmentedControl<T>(props: SegmentedControlProps<T>) {
             role="radio"
             aria-checked={selected}
             onPress={choose}
-            style={[styles.target, fitsEvenly && styles.even]}
+            style={[styles.target, fitsEvenly && styles.even, inPairs && styles.paired]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               <AppText variant="label" tone={selected ? 'onButton' : 'text'} center>
@@ -64,6 +65,7 @@ const useStyles = themedStyles(palette => ({
   },
   target: { flexGrow: 1, minWidth: 56, minHeight: TOUCH_TARGET + 2, paddingVertical: space.xs },
   even: { flexBasis: 0 },
+  paired: { flexBasis: '45%' },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 9 },
   selected: { backgroundColor: palette.button },
 }));

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Panel, Tappable } from '@/components/common';
 import { useFigureWords } from '@/hooks/dashboard/useFigureWords';
-import { space, TOUCH_TARGET, usePalette } from '@/theme';
+import { space, TOUCH_TARGET, useHasLargeText, usePalette } from '@/theme';
 
 import { HowCounted } from './HowCounted';
 import type { SectionProps } from './sectionProps';
@@ -12,6 +12,7 @@ const CONCERNS = ['waiting', 'stalled', 'pastAppointments'] as const;
 export function AttentionPanel({ summary: { attention }, onOpen }: SectionProps) {
   const { t, words, count } = useFigureWords();
   const palette = usePalette();
+  const isStacked = useHasLargeText();
   const isClear = CONCERNS.every(concern => attention[concern] === 0);
 
   return (
@@ -31,7 +32,7 @@ export function AttentionPanel({ summary: { attention }, onOpen }: SectionProps)
         <HowCounted title={words.term.attention} figures={[...CONCERNS]} />
       </View>
       {!isClear && (
-        <View style={styles.concerns}>
+        <View style={[styles.concerns, !isStacked && styles.beside]}>
           {CONCERNS.map(concern => (
             <Tappable
               key={concern}
@@ -61,14 +62,9 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: space.xs, gap: 0 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
-  concerns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.between,
-    rowGap: space.xs,
-    paddingBottom: space.sm,
-  },
-  concern: { flexGrow: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  concerns: { gap: space.sm, paddingBottom: space.sm },
+  beside: { flexDirection: 'row' },
+  concern: { flexGrow: 1, flexShrink: 1, minWidth: 52, minHeight: TOUCH_TARGET },
   number: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   large: { fontSize: 20, lineHeight: 26 },
 });

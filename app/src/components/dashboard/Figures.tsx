@@ -42,11 +42,14 @@ function Headline(props: SectionProps) {
         <>
           <AttentionPanel {...props} />
           {summary.created + summary.doneInPeriod > 0 && (
-            <StatCards
-              figures={figures}
-              keys={['doneInPeriod', 'lost', 'timeToSchedule', 'timeToDone']}
-              onOpen={onOpen}
-            />
+            <>
+              <StatCards figures={figures} keys={['doneInPeriod', 'lost']} onOpen={onOpen} />
+              <StatCards
+                figures={figures}
+                keys={['timeToSchedule', 'timeToDone']}
+                onOpen={onOpen}
+              />
+            </>
           )}
         </>
       }

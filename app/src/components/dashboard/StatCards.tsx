@@ -1,9 +1,9 @@
 import type { HeadlineFigure } from '@clinic-crm/core/dashboard';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Panel, type IconName } from '@/components/common';
 import { useFigureWords } from '@/hooks/dashboard/useFigureWords';
-import { space } from '@/theme';
+import { space, useHasLargeText } from '@/theme';
 
 import { ChangeMark, useSpokenFigure } from './ChangeMark';
 import type { SectionProps } from './sectionProps';
@@ -19,21 +19,22 @@ const ICONS: Record<StatKey, IconName> = {
   timeToDone: 'hourglass-outline',
 };
 
-/** Past this size of text, two cards no longer fit side by side. */
-const LARGE_TEXT = 1.3;
-
 interface StatCardsProps extends Pick<SectionProps, 'onOpen'> {
   figures: HeadlineFigure[];
-  keys: StatKey[];
+  keys: [StatKey, StatKey];
 }
 
 export function StatCards({ figures, keys, onOpen }: StatCardsProps) {
+  const pair = keys.flatMap(key =>
+    figures.filter(each => each.key === key).map(figure => ({ figure, icon: ICONS[key] }))
+  );
+  // With one line under both numbers, they can stand level even where one name wraps.
+  const isLevel = pair.every(({ figure }) => figure.detail === null);
   return (
     <View style={styles.grid}>
-      {keys.map(key => {
-        const figure = figures.find(each => each.key === key);
-        return figure && <StatCard key={key} figure={figure} icon={ICONS[key]} onOpen={onOpen} />;
-      })}
+      {pair.map(card => (
+        <StatCard key={card.figure.key} {...card} isLevel={isLevel} onOpen={onOpen} />
+      ))}
     </View>
   );
 }
@@ -41,18 +42,19 @@ export function StatCards({ figures, keys, onOpen }: StatCardsProps) {
 interface StatCardProps extends Pick<SectionProps, 'onOpen'> {
   figure: HeadlineFigure;
   icon: IconName;
+  isLevel: boolean;
 }
 
-function StatCard({ figure, icon, onOpen }: StatCardProps) {
+function StatCard({ figure, icon, isLevel, onOpen }: StatCardProps) {
   const { words } = useFigureWords();
-  const isLarge = useWindowDimensions().fontScale > LARGE_TEXT;
+  const isLarge = useHasLargeText();
   return (
     <Panel
       label={useSpokenFigure(figure)}
       onPress={() => onOpen(figure.segment)}
       style={[styles.card, isLarge && styles.fullWidth]}
     >
-      <View style={styles.heading}>
+      <View style={[styles.heading, isLevel && styles.stretched]}>
         <Icon name={icon} size={16} tone="muted" />
         <AppText tone="muted" style={styles.name}>
           {words.figure[figure.key]}
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
   },
   fullWidth: { flexBasis: '100%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stretched: { flexGrow: 1 },
   name: { flexShrink: 1 },
   detail: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, minHeight: 16 },
 });

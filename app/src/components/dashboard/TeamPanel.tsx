@@ -11,6 +11,7 @@ import { FigurePanel } from './HowCounted';
 import type { SectionProps } from './sectionProps';
 
 const FIRST_MEMBERS = 8;
+const COLUMN_WIDTH = 70;
 
 /** The names stay in place while the figures slide, on a screen too narrow for them all. */
 export function TeamPanel({ summary, onOpen }: SectionProps) {
@@ -19,8 +20,12 @@ export function TeamPanel({ summary, onOpen }: SectionProps) {
   const { columns, rows, order, sortBy } = useTeamTable(summary.byMember);
   const { shown, toggle } = useShortList(rows, FIRST_MEMBERS);
   const [widths, setWidths] = useState({ visible: 0, whole: 0 });
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
   // The two halves are laid out apart, so only a fixed height keeps their rows level.
-  const height = TOUCH_TARGET * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
+  const height = TOUCH_TARGET * scale;
+  // The columns in view fill it, so that its edge does not cut through the next one.
+  const inView = Math.max(Math.floor(widths.visible / (COLUMN_WIDTH * scale)), 1);
+  const filling = inView < columns.length && { minWidth: widths.visible / inView };
 
   const heading = (title: string, by: number | null) => (
     <SortHeading
@@ -58,7 +63,7 @@ export function TeamPanel({ summary, onOpen }: SectionProps) {
           onContentSizeChange={whole => setWidths(known => ({ ...known, whole }))}
         >
           {columns.map((column, index) => (
-            <View key={column.title} style={styles.column}>
+            <View key={column.title} style={[styles.column, index < inView && filling]}>
               {heading(column.title, index)}
               {shown.map(row => (
                 <Tappable

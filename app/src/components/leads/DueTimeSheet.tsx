@@ -1,5 +1,5 @@
 import type { Day, Instant } from '@clinic-crm/core/model';
-import { formatClock, shiftDay, toInstant, zoneOf } from '@clinic-crm/core/time';
+import { formatClock, HOUR_MS, shiftDay, toInstant, zoneOf } from '@clinic-crm/core/time';
 import { useState, type ReactNode } from 'react';
 
 import { Chip, ChipRow, ConfirmSheet, MomentField } from '@/components/common';
@@ -42,6 +42,11 @@ export function DueTimeSheet({ label, initial, onConfirm, children, ...sheet }: 
     initial ?? momentOn(shiftDay(today, 1), OPENING_TIME)
   );
   const [tried, setTried] = useState(false);
+  const moveTo = (day: Day) => {
+    const sameTime = momentOn(day, at ? formatClock(at, timeZone) : OPENING_TIME);
+    const nextHour = toInstant(Math.ceil(Date.parse(now) / HOUR_MS) * HOUR_MS);
+    setAt(sameTime < now && zone.dayOf(nextHour) === day ? nextHour : sameTime);
+  };
   const confirm = () => (at ? run(at) : setTried(true));
 
   return (
@@ -55,7 +60,7 @@ export function DueTimeSheet({ label, initial, onConfirm, children, ...sheet }: 
               key={days}
               label={t(words)}
               selected={at !== undefined && zone.dayOf(at) === day}
-              onPress={() => setAt(momentOn(day, at ? formatClock(at, timeZone) : OPENING_TIME))}
+              onPress={() => moveTo(day)}
             />
           );
         })}

@@ -5,15 +5,16 @@ import { useWords } from '@/i18n';
 
 export function NoLeadsYet() {
   const { t } = useWords();
-  const { me } = useDirectory();
+  const isAdmin = useDirectory().me.role === 'admin';
   const navigation = useScreenNavigation();
   const importing = { label: t('leads.import'), onPress: () => navigation.navigate('Import') };
   return (
     <StateMessage
       icon="people-outline"
       title={t('leads.noneYet')}
+      message={t(isAdmin ? 'leads.firstSteps' : 'leads.adminImports')}
       action={{ label: t('leads.addFirst'), onPress: () => navigation.navigate('LeadForm') }}
-      secondaryAction={me.role === 'admin' ? importing : undefined}
+      secondaryAction={isAdmin ? importing : undefined}
     />
   );
 }

@@ -9,9 +9,11 @@ import type { InferType } from 'yup';
 import { useAction } from '@/hooks/forms/useAction';
 import { useScreenNavigation } from '@/hooks/navigation';
 import { useDirectory, useOnLeadErased, useSyncEngine } from '@/hooks/sync';
+import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
 import { findDuplicates } from '@/services/replica/leadQueries';
 import { haptics } from '@/utils/haptics';
+import { showToast } from '@/utils/toast';
 
 import { showFailure } from './showFailure';
 import { useDuplicateWatch } from './useDuplicateWatch';
@@ -70,6 +72,7 @@ function useExit() {
 
 export function useLeadForm(subject: LeadFormSubject) {
   const { edited, copied } = subject;
+  const { t } = useWords();
   const engine = useSyncEngine();
   const navigation = useScreenNavigation();
   const { me } = useDirectory();
@@ -100,6 +103,8 @@ export function useLeadForm(subject: LeadFormSubject) {
 
   const storeAndLeave = async (values: Values, allowDuplicate: boolean) => {
     await store(values, allowDuplicate);
+    // A filter, or another column in view, can hide the new card.
+    if (!edited) showToast({ message: t('leads.added') });
     leave(copied && leadId);
   };
 

@@ -23,6 +23,6 @@ export const commonStrings = {
   failureTitle: ['Something went wrong', 'Algo deu errado'],
   failureMessage: [
     'This could not be shown. Try again.',
-    'Não foi possível mostrar isto. Tente novamente.',
+    'Não foi possível carregar. Tente novamente.',
   ],
 } as const satisfies Strings;

@@ -12,7 +12,7 @@ export const leadsStrings = {
   stage: ['Stage', 'Etapa'],
   appointment: ['Appointment', 'Agendamento'],
   lossReason: ['Loss reason', 'Motivo da perda'],
-  created: ['Created', 'Cadastro'],
+  created: ['Created', 'Data de cadastro'],
   lastContact: ['Last contact', 'Último contato'],
   neverContacted: ['No contact yet', 'Sem contato'],
   noPhone: ['No phone', 'Sem telefone'],
@@ -37,6 +37,14 @@ export const leadsStrings = {
     'No leads yet — add one or import a spreadsheet',
     'Nenhum lead ainda — adicione um ou importe uma planilha',
   ],
+  firstSteps: [
+    'In Settings, add your exams, invite your team and link WhatsApp.',
+    'Em Ajustes, cadastre seus exames, convide a equipe e vincule o WhatsApp.',
+  ],
+  adminImports: [
+    'To import a spreadsheet, ask an admin.',
+    'Para importar uma planilha, fale com um administrador.',
+  ],
   addFirst: ['Add the first lead', 'Cadastrar o primeiro lead'],
   import: ['Import a spreadsheet', 'Importar uma planilha'],
   noMatches: ['No leads found', 'Nenhum lead encontrado'],
@@ -48,6 +56,7 @@ export const leadsStrings = {
 
   // The form, duplicates and merging
   newTitle: ['New lead', 'Novo lead'],
+  added: ['Lead added', 'Lead cadastrado'],
   editTitle: ['Edit lead', 'Editar lead'],
   newRequest: ['New request', 'Novo pedido'],
   phoneHint: [
@@ -62,7 +71,7 @@ export const leadsStrings = {
   duplicateTitle: ['Possible duplicate', 'Possível duplicidade'],
   duplicateMessage: [
     'The phone you typed for {{name}} matches a lead that the clinic already has.',
-    'O telefone digitado para {{name}} coincide com um lead que a clínica já tem.',
+    'O telefone digitado para {{name}} coincide com o de um lead já cadastrado.',
   ],
   openExisting: ['Open existing', 'Abrir existente'],
   saveAnyway: ['Save anyway', 'Salvar mesmo assim'],
@@ -86,18 +95,18 @@ export const leadsStrings = {
   undo: ['Undo', 'Desfazer'],
   undoLastMove: ['Undo last move', 'Desfazer última mudança'],
   moveUndone: ['Move undone', 'Mudança desfeita'],
-  lossMessage: ['Why did {{name}} not go ahead?', 'Por que {{name}} não seguiu adiante?'],
+  lossMessage: ['Why did {{name}} not go ahead?', 'Por que o atendimento de {{name}} não avançou?'],
   markLost: ['Mark as lost', 'Marcar como perdido'],
   scheduleTitle: ['Schedule appointment', 'Agendar atendimento'],
   scheduleMessage: [
     'When is {{name}} coming? A reminder is set for the day before.',
-    'Quando {{name}} vem? Um lembrete é criado para o dia anterior.',
+    'Para quando fica o atendimento de {{name}}? Haverá um lembrete na véspera.',
   ],
   schedule: ['Schedule', 'Agendar'],
   reschedule: ['Reschedule', 'Reagendar'],
   today: ['Today', 'Hoje'],
   tomorrow: ['Tomorrow', 'Amanhã'],
-  inAWeek: ['In a week', 'Em uma semana'],
+  inAWeek: ['In a week', 'Em 7 dias'],
   timePassed: ['This time has already passed.', 'Este horário já passou.'],
   timeIncomplete: ['Choose a date and a time.', 'Escolha a data e a hora.'],
 
@@ -136,7 +145,10 @@ export const leadsStrings = {
   ],
   reminders: ['Reminders', 'Lembretes'],
   addReminder: ['Add reminder', 'Criar lembrete'],
-  reminderMessage: ['When should we remind you of {{name}}?', 'Quando lembrar você de {{name}}?'],
+  reminderMessage: [
+    'When should we remind you of {{name}}?',
+    'Para quando é o lembrete sobre {{name}}?',
+  ],
   due: ['Due', 'Lembrar em'],
   reminderAdded: ['Reminder added', 'Lembrete criado'],
   take: ['Take this lead', 'Assumir este lead'],

@@ -8,10 +8,10 @@ export const remindersStrings = {
   emptyTitle: ['No open reminders', 'Nenhum lembrete em aberto'],
   emptyMessage: [
     'Your follow-ups and appointments appear here. To add one, open a lead and choose Add reminder.',
-    'Seus retornos e agendamentos aparecem aqui. Para adicionar um, abra um lead e toque em Criar lembrete.',
+    'Aqui aparecem os contatos a retomar e os agendamentos. Para adicionar um, abra um lead e toque em Criar lembrete.',
   ],
   openLeads: ['Go to leads', 'Ver leads'],
-  appointmentAt: ['Booked for {{moment}}', 'Marcado para {{moment}}'],
+  appointmentAt: ['Booked for {{moment}}', 'Agendado para {{moment}}'],
   done: ['Done', 'Concluir'],
   snooze: ['Snooze 1 day', 'Adiar 1 dia'],
   markDone: ['Mark done: {{name}}', 'Concluir: {{name}}'],
@@ -30,8 +30,8 @@ export const remindersStrings = {
   turnOn: ['Turn on', 'Ativar'],
   openSettings: ['Open settings', 'Abrir ajustes'],
   channel: ['Reminders', 'Lembretes'],
-  noticeFollowUp: ['A follow-up is due', 'Hora de um retorno'],
-  noticeAppointment: ['An appointment is coming up', 'Um agendamento está chegando'],
+  noticeFollowUp: ['A follow-up is due', 'Hora de retomar um contato'],
+  noticeAppointment: ['An appointment is coming up', 'Há um agendamento próximo'],
   noticeBody: ['Tap to open the lead.', 'Toque para abrir o lead.'],
   openLead: ['Open', 'Abrir'],
 } as const satisfies Strings;

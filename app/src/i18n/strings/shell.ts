@@ -9,7 +9,7 @@ export const shellStrings = {
   timeout: ['The server took too long to answer.', 'O servidor demorou demais para responder.'],
   unreachable: [
     'This needs a connection to the server. Check yours and try again.',
-    'Isto precisa de conexão com o servidor. Verifique a sua e tente de novo.',
+    'É preciso ter conexão com o servidor. Verifique a internet e tente de novo.',
   ],
   unexpectedAnswer: [
     'The server gave an unexpected answer ({{status}}). Try again in a moment.',

@@ -7,6 +7,7 @@ import {
 } from '@clinic-crm/core/dashboard';
 import { Refusal } from '@clinic-crm/core/problems';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -24,6 +25,7 @@ import type { ScreenNavigation, ScreenProps } from '@/constants/routes';
 import { useDrillDown } from '@/hooks/dashboard/useDrillDown';
 import { useFigureWords } from '@/hooks/dashboard/useFigureWords';
 import { useWords } from '@/i18n';
+import { space } from '@/theme';
 
 /** The params come from a link, which anyone can cut short or edit. */
 function readLink(params: ScreenParams['DrillDown']) {
@@ -68,7 +70,7 @@ function FigureLeads({ segment, scope, navigation }: FigureLeadsProps) {
 
   const openExport = () => navigation.navigate('Export', { ...toFigureParams(scope), segment });
   const header = (
-    <>
+    <View style={styles.header}>
       <AppText tone="muted">{drillDown.explanation}</AppText>
       {related.length > 1 && (
         <ChipRow wrap>
@@ -83,7 +85,7 @@ function FigureLeads({ segment, scope, navigation }: FigureLeadsProps) {
           ))}
         </ChipRow>
       )}
-    </>
+    </View>
   );
 
   return (
@@ -118,3 +120,5 @@ function FigureLeads({ segment, scope, navigation }: FigureLeadsProps) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.sm } });

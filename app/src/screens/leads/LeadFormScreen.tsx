@@ -69,11 +69,11 @@ function LeadForm({ subject, ...frame }: LeadFormProps) {
           control={control}
           name="phone"
           label={t('leads.phone')}
-          placeholder="(11) 91234-5678"
-          hint={names ? t('leads.alreadyRegistered', { names }) : t('leads.phoneHint')}
+          hint={t('leads.phoneHint')}
           inputMode="tel"
           autoComplete="off"
         />
+        {names ? <Banner tone="warning" message={t('leads.alreadyRegistered', { names })} /> : null}
         <FormChips
           control={control}
           name="source"

@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { useLeadSearch } from '@/hooks/leads/useLeadSearch';
 import { useWords } from '@/i18n';
 import type { LeadSearch } from '@/services/replica/leadQueries';
-import { space, usePalette } from '@/theme';
+import { space, useIsWide, usePalette } from '@/theme';
 
 type Sort = LeadSearch['sort'];
 
@@ -101,9 +101,11 @@ interface PickerProps<T> {
 function StageChips({ value, onChange }: PickerProps<Stage | null>) {
   const { t, terms } = useWords();
   const palette = usePalette();
+  // A mouse cannot slide a row sideways.
+  const isWide = useIsWide();
   return (
     <View role="radiogroup" aria-label={t('leads.stage')}>
-      <ChipRow>
+      <ChipRow wrap={isWide}>
         {[null, ...STAGES].map(stage => (
           <Chip
             key={stage ?? 'all'}
