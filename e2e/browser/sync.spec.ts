@@ -149,6 +149,53 @@ test('the same patient entered offline joins the existing lead, notes and histor
     .toMatchObject([{ name: 'Ana Teste', notes: 'Afraid of the scanner' }]);
 });
 
+test('an admin merges a patient entered offline, with all that was added since', async ({
+  page,
+  context,
+  clinic,
+}) => {
+  await signIn(page, clinic.admin);
+  await context.setOffline(true);
+  await typeNewLead(page, 'Ana T', '11 91234-5678');
+  await textbox(page, 'Notes').fill('Afraid of the scanner');
+  await press(page, 'Save');
+  await cardIn(page, 'Ana T').click();
+  await logNote(page, 'Will ring back');
+  await addLead(clinic.admin, { name: 'Ana Teste', phone: '+5511912345678', notes: 'Fasting' });
+
+  await context.setOffline(false);
+  await press(page.getByRole('dialog'), 'Merge');
+  await press(page.getByRole('dialog', { name: /^Merge/ }), 'Merge');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Ana Teste' })).toBeVisible();
+  await expect(page.getByText('Will ring back').filter({ visible: true })).toBeVisible();
+  expect(await leadsOnServer(clinic.admin)).toMatchObject([
+    { name: 'Ana Teste', notes: 'Fasting\n\nAfraid of the scanner' },
+  ]);
+});
+
+test("a delete made offline asks before it takes a colleague's change", async ({
+  page,
+  context,
+  clinic,
+}) => {
+  const lead = await addLead(clinic.admin, { name: 'Ana Teste' });
+  const staff = await clinic.addMember({ name: 'Rafael Souza' });
+  await signIn(page, clinic.admin, `funnel/lead/${lead.id}`);
+  await context.setOffline(true);
+  await choose(page, 'Info');
+  await press(page, 'Delete');
+  await press(page.getByRole('dialog'), 'Delete');
+  await expect(statusLine(page)).toContainText('1 pending');
+  await staff.patch(`/leads/${lead.id}`, { version: 1, stage: 'done' });
+
+  await context.setOffline(false);
+  await expect(page.getByRole('dialog')).toContainText('Rafael Souza changed Ana Teste');
+  await checkScreen(page, 'review-delete');
+  await press(page, 'Delete anyway');
+  await expect.poll(() => leadsOnServer(clinic.admin)).toEqual([]);
+});
+
 test('refused work waits across a restart, and can still be saved', async ({
   page,
   context,
