@@ -41,12 +41,15 @@ export function remindersAfterMove(
   context: RuleContext
 ): Reminder[] {
   const kept = reminders.filter(({ automatic, status }) => !automatic || status === 'done');
+  // A finished lead stays with a deactivated owner, who would never see its next reminder.
+  const hasOwner = context.members.some(member => member.id === lead.ownerId && member.active);
+  const memberId = hasOwner ? lead.ownerId : context.memberId;
   if (lead.stage === 'scheduled' && lead.scheduledAt !== null) {
-    return [...kept, appointmentReminderFor(lead, id, lead.scheduledAt, context)];
+    return [...kept, { ...appointmentReminderFor(lead, id, lead.scheduledAt, context), memberId }];
   }
   const neverLeftNew = undo && lead.trail.length === 1 && lead.origin !== 'import';
   const followedUp = kept.some(({ automatic, kind }) => automatic && kind === 'follow_up');
-  return neverLeftNew && !followedUp ? [...kept, followUpFor(lead, id)] : kept;
+  return neverLeftNew && !followedUp ? [...kept, { ...followUpFor(lead, id), memberId }] : kept;
 }
 
 export function followOwner(reminders: Reminder[], ownerId: string): Reminder[] {

@@ -31,6 +31,14 @@ test('open reminders follow a new owner, who must be active', () => {
   expect(desk.rows.reminders).toMatchObject([{ memberId: 'staff' }]);
 });
 
+test('whoever reopens a deactivated member’s lead gets its reminder', () => {
+  const desk = leadDesk({ ownerId: 'staff' });
+  desk.edit({ stage: 'done' }, at);
+  const members = directory.members.map(each => ({ ...each, active: each.id !== 'staff' }));
+  desk.edit({ stage: 'scheduled', scheduledAt: january(20, '10:00') }, at, { members });
+  expect(desk.rows.reminders).toMatchObject([{ kind: 'appointment', memberId: 'admin' }]);
+});
+
 test('a lead keeps an exam that was archived, but cannot gain one', () => {
   const desk = leadDesk({ examIds: ['mri'] });
   const exams = directory.exams.map(exam => ({ ...exam, archived: exam.id !== 'ct' }));
