@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { addLead } from '../../server/src/testing/leadCalls';
 import { cardIn, columnOf, countOf, dragToTray } from '../support/board';
+import { choose, field, press } from '../support/controls';
 import { checkScreen, expect, signIn, test } from '../support/fixtures';
-import { addLead, choose, leadsOnServer, press, textbox, typeNewLead } from '../support/leads';
+import { leadsOnServer, typeNewLead } from '../support/leads';
 import { logNote, pendingMarks, statusLine, typeNotes } from '../support/sync';
 
 /** Whether the text is anywhere in the files that the browser keeps for the app. */
@@ -129,7 +131,7 @@ test('the same patient entered offline joins the existing lead, notes and histor
   await signIn(page, clinic.admin);
   await context.setOffline(true);
   await typeNewLead(page, 'Ana T', '11 91234-5678');
-  await textbox(page, 'Notes').fill('Afraid of the scanner');
+  await field(page, 'Notes').fill('Afraid of the scanner');
   await press(page, 'Save');
   await cardIn(page, 'Ana T').click();
   await logNote(page, 'Will ring back');
@@ -157,7 +159,7 @@ test('an admin merges a patient entered offline, with all that was added since',
   await signIn(page, clinic.admin);
   await context.setOffline(true);
   await typeNewLead(page, 'Ana T', '11 91234-5678');
-  await textbox(page, 'Notes').fill('Afraid of the scanner');
+  await field(page, 'Notes').fill('Afraid of the scanner');
   await press(page, 'Save');
   await cardIn(page, 'Ana T').click();
   await logNote(page, 'Will ring back');
@@ -235,6 +237,21 @@ test('refused work waits across a restart, and can still be saved', async ({
     .toMatchObject([{ move: { lossReason: 'Too expensive' } }, { text: 'Wants a Saturday' }]);
 });
 
+test('a note typed while its lead is deleted can become a new lead', async ({ page, clinic }) => {
+  const lead = await addLead(clinic.admin, { name: 'Ana Teste' });
+  await signIn(page, clinic.admin, `funnel/lead/${lead.id}`);
+  await press(page, 'Log interaction');
+  await field(page, 'What happened').fill('Wants a Saturday');
+  await clinic.admin.delete(`/leads/${lead.id}`);
+  await expect(page.getByText('Change stage')).toHaveCount(0);
+  await press(page.getByRole('dialog'), 'Save');
+
+  await press(page.getByRole('dialog', { name: 'Interaction with Ana Teste' }), 'Save as new');
+  await expect
+    .poll(async () => (await clinic.admin.get('/interactions')).body.interactions)
+    .toMatchObject([{ text: 'Wants a Saturday' }]);
+});
+
 test('an erasure closes the open form and leaves no byte in the browser', async ({
   page,
   clinic,
@@ -245,7 +262,7 @@ test('an erasure closes the open form and leaves no byte in the browser', async 
   expect(await isInStorage(page, 'Zuleica')).toBe(true);
 
   await clinic.admin.post(`/leads/${lead.id}/erase`);
-  await expect(textbox(page, 'Notes')).toHaveCount(0);
+  await expect(field(page, 'Notes')).toHaveCount(0);
   await expect(page.getByText('Zuleica')).toHaveCount(0);
   await expect(async () => expect(await isInStorage(page, 'uleica')).toBe(false)).toPass();
 });
@@ -294,7 +311,7 @@ test.describe('in Portuguese on a small phone', () => {
     const staff = await clinic.addMember({ name: 'Rafael Souza' });
     await signIn(page, clinic.admin, `funnel/lead/${lead.id}`);
     await press(page, 'Editar');
-    await textbox(page, 'Observações').fill('Prefere de manhã');
+    await field(page, 'Observações').fill('Prefere de manhã');
     await staff.patch(`/leads/${lead.id}`, { version: 1, notes: 'Pediu orçamento' });
     await press(page, 'Salvar');
     await expect(page.getByRole('dialog', { name: 'Atualizado por outro membro' })).toBeVisible();

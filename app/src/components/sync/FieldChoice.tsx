@@ -32,11 +32,14 @@ export function FieldChoice({ comparison, theirLabel, side, onChoose }: FieldCho
       </Panel>
     );
   }
+  // Notes need the row's whole width.
+  const isLong = field === 'notes';
   const option = (value: Side, label: string, note?: string) => (
     <ChoiceRow
       kind="radio"
       label={label}
-      note={note}
+      caption={isLong ? note : undefined}
+      note={isLong ? undefined : note}
       checked={side === value}
       onPress={() => onChoose(value)}
     />

@@ -40,15 +40,17 @@ export function RefusalSheet({ reviewCase, review }: RefusalSheetProps) {
       decision: { kind: 'resend', leadId: mergedInto?.id, replacements },
     } as const;
   }
-  const why = mergedInto
-    ? t('sync.mergedMeanwhile', { name: patientOf(entry), other: mergedInto.name })
-    : reason(isGone ? { cause: { code: 'lead_not_found' } } : entry);
+  function why() {
+    const name = patientOf(entry) || t('leads.lead');
+    if (mergedInto) return t('sync.mergedMeanwhile', { name, other: mergedInto.name });
+    return isGone ? t('sync.leadGone') : reason(entry);
+  }
 
   return (
     <BottomSheet
       visible
       title={title(entry)}
-      message={`${why} ${t('sync.keptUntilChosen')}`}
+      message={`${why()} ${t('sync.keptUntilChosen')}`}
       footer={<ReviewFooter review={review} keep={wayToKeep()} />}
       onClose={review.close}
     >

@@ -26,6 +26,14 @@ const FIELD_NAMES = {
   stage: 'leads.stage',
 } as const;
 
+/** The device's own, and those whose usual words would mislead away from the form. */
+const REWORDED_CAUSES = [
+  SERVER_FAILED,
+  TYPED_FOR_DUPLICATE,
+  'lead_not_found',
+  'member_unavailable',
+] as const;
+
 export const patientOf = ({ command, opened }: OutboxEntry): string =>
   command.type === 'createLead' ? command.fields.name : (opened?.name ?? '');
 
@@ -90,9 +98,10 @@ export function useEntryWords() {
     }
   }
 
-  function reason({ cause }: Pick<OutboxEntry, 'cause'>): string {
+  function reason({ cause }: OutboxEntry): string {
     const code = cause?.code ?? SERVER_FAILED;
-    if (code === SERVER_FAILED || code === TYPED_FOR_DUPLICATE) return t(`sync.cause_${code}`);
+    const reworded = REWORDED_CAUSES.find(each => each === code);
+    if (reworded) return t(`sync.cause_${reworded}`);
     // Those with blanks to fill, and those of a newer server, are shown in the server's words.
     const isOurs = isProblemCode(code) && code !== 'invalid_input';
     return isOurs ? describeProblem({ code }, language) : (cause?.message ?? code);

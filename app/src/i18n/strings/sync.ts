@@ -77,6 +77,14 @@ export const syncStrings = {
     'Entered for a patient who was already registered.',
     'Digitado para um paciente que já estava cadastrado.',
   ],
+  cause_lead_not_found: [
+    'This lead was deleted or merged meanwhile.',
+    'Este lead foi excluído ou mesclado nesse meio-tempo.',
+  ],
+  cause_member_unavailable: [
+    'The member chosen for this was deactivated.',
+    'O membro escolhido para isto foi desativado.',
+  ],
   keptUntilChosen: [
     'Your edit is kept here until you choose.',
     'Sua alteração fica guardada aqui até você decidir.',
@@ -91,6 +99,7 @@ export const syncStrings = {
     '{{name}} was merged into {{other}}.',
     'O cadastro de {{name}} foi mesclado com o de {{other}}.',
   ],
+  leadGone: ['The clinic no longer has this lead.', 'A clínica não tem mais este lead.'],
   addToExisting: ['Add this to the existing lead?', 'Adicionar ao lead existente?'],
   typedForDuplicate: [
     'You entered this for {{name}}, who is already registered as {{other}}.',
