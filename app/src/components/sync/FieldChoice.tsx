@@ -6,6 +6,9 @@ import { useWords } from '@/i18n';
 import type { FieldComparison, Side } from '@/services/sync/review/comparison';
 import { space } from '@/theme';
 
+/** A longer value takes the row's whole width, and has its author above it. */
+const SHORT_VALUE = 40;
+
 interface FieldChoiceProps {
   comparison: FieldComparison;
   theirLabel: string;
@@ -32,8 +35,7 @@ export function FieldChoice({ comparison, theirLabel, side, onChoose }: FieldCho
       </Panel>
     );
   }
-  // Notes need the row's whole width.
-  const isLong = field === 'notes';
+  const isLong = [mine, theirs].some(value => valueWords(value).length > SHORT_VALUE);
   const option = (value: Side, label: string, note?: string) => (
     <ChoiceRow
       kind="radio"
