@@ -1,17 +1,13 @@
 import { FACT_FIELDS, factsOf, type FactSource, type LeadFacts } from '@clinic-crm/core/dashboard';
 
 import { IN_LIST, type SqlReader, type SqlValue } from './sql';
+import { leadAsJson } from './visibleRows';
 
 const PAGE_SIZE = 5000;
 
-const FACT_OBJECT = FACT_FIELDS.map(field =>
-  field === 'examIds' || field === 'trail' ? `'${field}', json(${field})` : `'${field}', ${field}`
-).join(', ');
-
-/** Rows come as one cell of JSON, which crosses from SQLite several times faster than many cells. */
 async function readFacts(db: SqlReader, clause: string, params: SqlValue[]) {
   const [page] = await db.all<{ leads: string; lastRow: number | null }>(
-    `SELECT json_group_array(json_object(${FACT_OBJECT})) AS leads, max(position) AS lastRow
+    `SELECT json_group_array(${leadAsJson(FACT_FIELDS)}) AS leads, max(position) AS lastRow
      FROM (SELECT rowid AS position, ${FACT_FIELDS.join(', ')} FROM leads ${clause})`,
     params
   );

@@ -5,7 +5,7 @@ import type { Removal } from '@clinic-crm/core/sync';
 import { foldText } from '@clinic-crm/core/text';
 
 import { IN_LIST, type SqlWriter } from './sql';
-import type { VisibleLead, VisibleReminder } from './visibleRows';
+import { LEAD_FIELDS, type VisibleLead, type VisibleReminder } from './visibleRows';
 
 interface TableLayout<Row> {
   table: string;
@@ -38,13 +38,7 @@ function bulkWriter<Row>({ table, fields, derived = {}, replaces = 'true' }: Tab
 
 export const putLeads = bulkWriter<VisibleLead>({
   table: 'leads',
-  // prettier-ignore
-  fields: [
-    'id', 'clinicId', 'name', 'phone', 'phoneNormalized', 'source', 'examIds', 'ownerId', 'stage',
-    'stageChangedAt', 'scheduledAt', 'lossReason', 'notes', 'createdAt', 'updatedAt', 'updatedBy',
-    'version', 'origin', 'trail', 'firstResponseAt', 'lastInboundAt', 'lastActionAt',
-    'lastContactAt', 'lastMoveAt', 'lastMoveId', 'anchor', 'pending',
-  ],
+  fields: LEAD_FIELDS,
   derived: {
     searchName: ({ name }) => foldText(name),
     phoneTail: ({ phone }) => phone && phoneTail(phone),

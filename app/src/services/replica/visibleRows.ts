@@ -1,4 +1,4 @@
-import type { Interaction, Lead, Reminder, StageMove, TrailStep } from '@clinic-crm/core/model';
+import type { Interaction, Lead, Reminder, StageMove } from '@clinic-crm/core/model';
 import type { Removal } from '@clinic-crm/core/sync';
 
 import type { SqlReader, SqlValue } from './sql';
@@ -14,19 +14,25 @@ interface LeadRemoval {
 }
 
 type Stored<Row, Encoded> = Omit<Row, keyof Encoded> & Encoded;
-type LeadColumns = Stored<
-  Omit<VisibleLead, 'deleted'>,
-  {
-    examIds: string;
-    trail: string;
-    pending: number;
-    searchName: string;
-    phoneTail: string | null;
-    waiting: number;
-  }
->;
 type InteractionColumns = Stored<Interaction, { move: string | null; pendingKey: string | null }>;
 type ReminderColumns = Stored<Reminder, { automatic: number; pending: number }>;
+
+// prettier-ignore
+export const LEAD_FIELDS: (keyof VisibleLead)[] = [
+  'id', 'clinicId', 'name', 'phone', 'phoneNormalized', 'source', 'examIds', 'ownerId', 'stage',
+  'stageChangedAt', 'scheduledAt', 'lossReason', 'notes', 'createdAt', 'updatedAt', 'updatedBy',
+  'version', 'origin', 'trail', 'firstResponseAt', 'lastInboundAt', 'lastActionAt',
+  'lastContactAt', 'lastMoveAt', 'lastMoveId', 'anchor', 'pending',
+];
+
+/** SQL for these fields as one cell of JSON, which leaves SQLite several times faster than many cells. */
+export function leadAsJson(fields: readonly (keyof VisibleLead)[]): string {
+  const isList = (field: string) => field === 'examIds' || field === 'trail';
+  const pairs = fields.map(field => `'${field}', ${isList(field) ? `json(${field})` : field}`);
+  return `json_object(${pairs.join(', ')})`;
+}
+
+const SELECT_LEADS = `SELECT ${leadAsJson(LEAD_FIELDS)} AS json FROM leads`;
 
 /** `clause` is the SQL that follows "FROM leads". */
 export async function selectLeads(
@@ -34,14 +40,11 @@ export async function selectLeads(
   clause: string,
   params?: SqlValue[]
 ): Promise<VisibleLead[]> {
-  const rows = await db.all<LeadColumns>(`SELECT leads.* FROM leads ${clause}`, params);
-  return rows.map(({ searchName, phoneTail, waiting, ...row }) => ({
-    ...row,
-    examIds: JSON.parse(row.examIds) as string[],
-    trail: JSON.parse(row.trail) as TrailStep[],
-    deleted: false,
-    pending: row.pending === 1,
-  }));
+  const rows = await db.all<{ json: string }>(`${SELECT_LEADS} ${clause}`, params);
+  return rows.map(({ json }) => {
+    const lead = JSON.parse(json) as Stored<VisibleLead, { pending: number }>;
+    return { ...lead, deleted: false, pending: lead.pending === 1 };
+  });
 }
 
 export async function selectInteractions(
