@@ -13,7 +13,9 @@ function cacheOf(engine: SyncEngine): LeadFactsCache {
   const known = caches.get(engine);
   if (known) return known;
   const cache = new LeadFactsCache();
-  engine.on('change', ({ leadIds }) => cache.noteChange(leadIds));
+  engine.on('change', ({ leadIds, isHistoryOnly }) => {
+    if (!isHistoryOnly) cache.noteChange(leadIds);
+  });
   caches.set(engine, cache);
   return cache;
 }
@@ -26,9 +28,7 @@ export function useFigureBasis(scope: FigureScope) {
   const { data, isError, refetch } = useReplicaQuery(
     ['leadFacts'],
     db => cacheOf(engine).read(db),
-    {
-      isLarge: true,
-    }
+    { isLarge: true, ignoresHistory: true }
   );
   const query = useMemo((): SummaryQuery => ({ ...scope, timeZone, now }), [scope, timeZone, now]);
   return { leads: data, query, failed: isError, retry: refetch };

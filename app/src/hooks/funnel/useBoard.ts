@@ -26,7 +26,7 @@ export function useBoard() {
   const { data, isError, refetch } = useReplicaQuery(
     ['board', filters, limits],
     db => readBoard(db, filters, limitOf),
-    { keepPrevious: true }
+    { keepPrevious: true, ignoresHistory: true }
   );
 
   // The card shows in its new column at once, and until the stored move has been read back.

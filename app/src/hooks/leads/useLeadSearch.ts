@@ -29,7 +29,7 @@ export function useLeadSearch(
   const { data, isError, refetch } = useReplicaQuery(
     ['leadSearch', search, limit],
     async db => ({ ...(await searchLeads(db, search, limit)), answered: asked }),
-    { keepPrevious: true }
+    { keepPrevious: true, ignoresHistory: true }
   );
   return {
     leads: data?.leads,

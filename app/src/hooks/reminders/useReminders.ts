@@ -31,13 +31,10 @@ export interface ReminderSection {
 }
 
 /** The member's own open reminders, by group. Empty groups are left out. */
-export function useReminders() {
-  const engine = useSyncEngine();
+function useReminderSections(limits: typeof FIRST_ROWS) {
   const { clinic, me } = useDirectory();
   const today = useToday();
-  const [limits, setLimits] = useState(FIRST_ROWS);
-
-  const query = useReplicaQuery(
+  return useReplicaQuery(
     ['reminders', today, clinic.timeZone, limits],
     async db => {
       const ranges = reminderRanges(today, clinic.timeZone);
@@ -51,8 +48,15 @@ export function useReminders() {
       }
       return sections;
     },
-    { keepPrevious: true }
+    { keepPrevious: true, ignoresHistory: true }
   );
+}
+
+export function useReminders() {
+  const engine = useSyncEngine();
+  const { clinic } = useDirectory();
+  const [limits, setLimits] = useState(FIRST_ROWS);
+  const query = useReminderSections(limits);
 
   return {
     sections: query.data,
@@ -66,15 +70,10 @@ export function useReminders() {
   };
 }
 
-/** How many are overdue or due today. */
+/** How many are overdue or due today. It shares the tab's query, so the tab opens with its rows. */
 export function useDueReminderCount(): number {
-  const { clinic, me } = useDirectory();
-  const today = useToday();
-  const query = useReplicaQuery(['due-reminders', today, clinic.timeZone], db => {
-    const ranges = reminderRanges(today, clinic.timeZone);
-    return countOpenReminders(db, me.id, { start: ranges.overdue.start, end: ranges.today.end });
-  });
-  return query.data ?? 0;
+  const { data = [] } = useReminderSections(FIRST_ROWS);
+  return data.reduce((sum, { key, count }) => (key === 'upcoming' ? sum : sum + count), 0);
 }
 
 function useReminderActions(timeZone: string) {

@@ -12,6 +12,8 @@ export const REPLICA_KEY = ['replica'];
 interface ReplicaQueryOptions {
   /** Read again only when this lead changes. */
   leadId?: string;
+  /** It reads no interaction, so a page of history cannot change its result. */
+  ignoresHistory?: boolean;
   enabled?: boolean;
   /** Keep showing the last key's result while a new key loads. */
   keepPrevious?: boolean;
@@ -23,7 +25,7 @@ interface ReplicaQueryOptions {
 export function useReplicaQuery<T>(
   key: readonly unknown[],
   read: (db: SqlReader, outbox: OutboxReader) => Promise<T>,
-  { leadId, enabled, keepPrevious, isLarge }: ReplicaQueryOptions = {}
+  { leadId, ignoresHistory, enabled, keepPrevious, isLarge }: ReplicaQueryOptions = {}
 ) {
   const engine = useSyncEngine();
   return useQuery<T>({
@@ -33,7 +35,7 @@ export function useReplicaQuery<T>(
       engine.read((db, outbox) =>
         signal.aborted ? Promise.reject(new Error('Overtaken.')) : read(db, outbox)
       ),
-    meta: { leadId },
+    meta: { leadId, ignoresHistory },
     enabled,
     subscribed: useIsInView(),
     staleTime: Infinity,
@@ -42,14 +44,20 @@ export function useReplicaQuery<T>(
   });
 }
 
-export function refreshReplicaQueries(client: QueryClient, { leadIds, erased }: ReplicaChange) {
+export function refreshReplicaQueries(client: QueryClient, change: ReplicaChange) {
+  const { leadIds, erased, isHistoryOnly } = change;
   // Results that nobody is looking at would keep an erased patient in memory.
   if (erased.length > 0) void client.resetQueries({ queryKey: REPLICA_KEY, type: 'inactive' });
-  void client.invalidateQueries({
+  const touched = client.getQueryCache().findAll({
     queryKey: REPLICA_KEY,
     predicate: ({ meta }) =>
-      leadIds === 'all' || typeof meta?.leadId !== 'string' || leadIds.includes(meta.leadId),
+      !(isHistoryOnly && meta?.ignoresHistory) &&
+      (leadIds === 'all' || typeof meta?.leadId !== 'string' || leadIds.includes(meta.leadId)),
   });
+  // Reads take turns, so the newest goes first: the screen in view, before the tab bar's badge.
+  for (const { queryKey } of touched.reverse()) {
+    void client.invalidateQueries({ queryKey, exact: true });
+  }
 }
 
 /** Like `useIsFocused`, but also usable outside any screen, where it is true. */

@@ -71,7 +71,8 @@ export async function storeHistoryPage(write: ReplicaWrite, page: InteractionsPa
   const settled = page.more ? [] : await write.outbox.dropSeen();
   write.state = { ...write.state, historyCursor: page.cursor };
   const touched = new Set([...leadIdsOf(page.interactions), ...settled]);
-  if (touched.size > 0) write.change = { leadIds: [...touched], byOthers: [], erased: [] };
+  if (touched.size === 0) return;
+  write.change = { leadIds: [...touched], byOthers: [], erased: [], isHistoryOnly: true };
 }
 
 /** The server was restored. The directory stays until the first page, so open screens keep working. */

@@ -19,6 +19,7 @@ export interface ReplicaChange {
   /** Those of them that changed through no command of this device. */
   byOthers: string[];
   erased: string[];
+  isHistoryOnly?: boolean;
 }
 
 /** What a transaction works with. It assigns `state` and `change` to have them saved and announced. */
