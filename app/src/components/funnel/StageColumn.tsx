@@ -13,6 +13,9 @@ import { DraggableCard, type CardActions } from './DraggableCard';
 /** Half the gap between two columns, kept inside each so that shadows are not clipped. */
 export const COLUMN_INSET = 6;
 
+/** Under this width, "Pós-atendimento" fits on one line only in a small heading. */
+const NARROW = 240;
+
 /** A card that arrives above those in view must not push them down. */
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 1 };
 
@@ -38,7 +41,12 @@ export const StageColumn = memo(function StageColumn(props: StageColumnProps) {
     <View role="region" aria-label={terms.stage[stage]} style={{ width }}>
       <DropHighlight column={column} actions={actions} />
       <View style={styles.heading}>
-        <SectionHeading title={terms.stage[stage]} count={count} dotColor={palette.stage[stage]} />
+        <SectionHeading
+          size={width < NARROW ? 'small' : 'regular'}
+          title={terms.stage[stage]}
+          count={count}
+          dotColor={palette.stage[stage]}
+        />
       </View>
       <FlatList
         data={leads}
