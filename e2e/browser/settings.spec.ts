@@ -64,6 +64,10 @@ test('a member changes their name and password, signs out, and deletes the accou
   await button(page, 'Delete').click();
   await submitSignInForm(page, { ...staff, password: 'my new password' });
   await expect(page.getByText('The email or password is wrong.')).toBeVisible();
+
+  await signIn(page, clinic.admin, `settings/team/${staff.memberId}`);
+  await expect(heading(page, 'Former member')).toBeVisible();
+  await expect(button(page, 'Reactivate')).toBeHidden();
 });
 
 test('an admin invites someone, copies the link and cancels it', async ({ page, clinic }) => {

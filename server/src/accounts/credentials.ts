@@ -25,10 +25,13 @@ export async function endSessions(db: AccountsDb, accountId: string, keptId = ''
   return ended.map(({ id }) => id);
 }
 
+export async function dropResetLink(db: AccountsDb, accountId: string): Promise<void> {
+  await db.deleteFrom('tickets').where('slot', '=', accountId).execute();
+}
+
 export async function setPassword(db: AccountsDb, { id, passwordHash }: Credentials) {
   await db.updateTable('accounts').set({ passwordHash }).where('id', '=', id).execute();
-  // The account's reset link.
-  await db.deleteFrom('tickets').where('slot', '=', id).execute();
+  await dropResetLink(db, id);
 }
 
 export async function unlinkIdentities(db: AccountsDb, accountId: string): Promise<void> {
@@ -53,9 +56,11 @@ export async function signInAs(
   if (deviceId) await sessions.where('deviceId', '=', deviceId).execute();
   const token = await openSession(db, account.id, now, { id: deviceId, name: deviceName });
 
-  // A reset that landed while the old password was being checked has missed this session.
+  // A reset that landed while the old password was being checked has missed this session, and
+  // any identity that was linked on the way here.
   if ((await findAccount(db, 'id', account.id))?.passwordHash !== account.passwordHash) {
     await sessions.where('tokenHash', '=', hashToken(token)).execute();
+    await unlinkIdentities(db, account.id);
     throw new Refusal(401, 'wrong_credentials');
   }
   return { token };

@@ -2,6 +2,7 @@ import { isActiveAdmin, isLastAdmin, type MemberChanges } from '@clinic-crm/core
 import type { Member } from '@clinic-crm/core/model';
 import { Refusal, refuseField } from '@clinic-crm/core/problems';
 
+import { dropResetLink } from '../accounts/credentials';
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
 import { toFlag } from '../db/columns';
 import { reassignOpenLeads } from '../leads/reassign';
@@ -43,5 +44,6 @@ export async function changeMember(
   // Invites would otherwise let a former admin back in, or replace an active member's password.
   if (!isActiveAdmin(member)) await tx.delete('invites').where('invitedBy', '=', id).execute();
   if (member.active) await tx.delete('invites').where('email', '=', member.email).execute();
+  if (!member.active && row.accountId !== null) await dropResetLink(tx.accounts, row.accountId);
   return member;
 }

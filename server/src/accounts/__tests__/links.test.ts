@@ -159,6 +159,15 @@ onEachEngine('invites and reset links', kit => {
     expect(outcome(await reset(link))).toEqual(DEAD_LINK);
   });
 
+  test('a reset link does not come back when its member is reactivated', async () => {
+    const { admin, addMember } = await kit.server.addClinic();
+    const staff = await addMember({ role: 'staff' });
+    const { body: link } = await resetLink(admin, staff);
+    await deactivate(admin, staff);
+    await admin.patch(`/members/${staff.memberId}`, { active: true });
+    expect(outcome(await reset(link))).toEqual(DEAD_LINK);
+  });
+
   test('a reset link expires after a day', async () => {
     const { admin, addMember } = await kit.server.addClinic();
     const { body: link } = await resetLink(admin, await addMember({ role: 'staff' }));

@@ -6,6 +6,7 @@ import { OAuth2Server } from 'oauth2-mock-server';
 import { afterAll, afterEach, expect, test } from 'vitest';
 
 import { onEachEngine } from '../../testing/onEachEngine';
+import { signInAs } from '../credentials';
 import { configuredProviders } from '../social/providers';
 
 import { invite, membershipOf, outcome, PASSWORD, signIn } from './support';
@@ -169,6 +170,18 @@ onEachEngine(
       const change = { currentPassword: admin.password, password: PASSWORD };
       await admin.post('/auth/change-password', change);
 
+      expect(outcome(await finish(await visit(claims)))).toEqual([409, 'identity_unlinked']);
+    });
+
+    test('a sign-in that a reset overtook leaves no identity linked', async () => {
+      const { admin } = await kit.server.addClinic();
+      const { db, services } = kit.server;
+      const claims = { sub: randomUUID() };
+      await finish(await visit(claims), admin);
+      const attempt = { db, request: { headers: {} }, now: services.now() };
+      const overtaken = { id: admin.accountId, passwordHash: 'from before the reset' };
+
+      await expect(signInAs(attempt, overtaken)).rejects.toThrow('password is wrong');
       expect(outcome(await finish(await visit(claims)))).toEqual([409, 'identity_unlinked']);
     });
 
