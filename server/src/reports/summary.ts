@@ -20,14 +20,14 @@ export interface Summaries {
   leadIdsIn: (store: ClinicStore, segment: string, request: SummaryRequest) => Promise<string[]>;
 }
 
-/** Across all clinics. A clinic that is larger by itself is read anew for each summary. */
+/** Across all clinics. A clinic that is larger by itself is kept alone. */
 const MOST_LEADS_KEPT = 250_000;
 
 /** Works out summaries with core's function, from facts that it keeps for the clinics last asked about. */
 export function createSummaries(): Summaries {
   const kept = new LRUCache<string, ClinicFacts>({
     maxSize: MOST_LEADS_KEPT,
-    sizeCalculation: ({ leads }) => leads.size + 1,
+    sizeCalculation: ({ leads }) => Math.min(leads.size + 1, MOST_LEADS_KEPT),
   });
   const lastTurns = new Map<string, Promise<unknown>>();
 
