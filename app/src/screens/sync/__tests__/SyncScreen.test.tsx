@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderTabs } from '@/__tests__/support/render';
-import { aLead, STAFF } from '@/__tests__/support/rows';
+import { aLead, CLINIC, STAFF } from '@/__tests__/support/rows';
 import { findLead } from '@/services/replica';
 
 const lead = aLead({ notes: 'Base' });
@@ -34,4 +34,22 @@ test('a conflict opens its sheet over any screen, and Apply queues the edit agai
   fireEvent.press(screen.getByRole('button', { name: 'Apply' }));
   await waitFor(() => expect(screen.queryByText('Updated by another member')).toBeNull());
   expect(engine.standing).toMatchObject({ pending: 1, review: 0 });
+});
+
+test('an edit that the server failed on is compared with my later one before it goes again', async () => {
+  const page = {
+    ...{ leads: [{ ...lead, notes: 'My later notes', version: 2 }], clinic: CLINIC },
+    ...{ members: [], exams: [], reminders: [], interactions: [], removed: [] },
+    ...{ cursor: 'next', anchor: 'next', more: false, serverTime: new Date().toISOString() },
+  };
+  const transport = async ({ method }) =>
+    method === 'GET' ? { kind: 'accepted', body: page } : { kind: 'refused', status: 500 };
+  const { engine } = await renderTabs('funnel', { leads: [lead], transport });
+  await editNotes(engine);
+  await act(async () => {
+    for (let round = 0; round < 5; round++) await engine.syncNow();
+  });
+
+  expect(await screen.findByText('My later notes')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /Keep both/ })).toBeChecked();
 });
