@@ -138,6 +138,7 @@ test('the same patient entered offline joins the existing lead, notes and histor
   await addLead(clinic.admin, { name: 'Ana Teste', phone: '+5511912345678' });
 
   await context.setOffline(false);
+  await expect(page.getByRole('dialog')).toContainText('moves what you logged for Ana T');
   await press(page, 'Open existing');
   const sheet = page.getByRole('dialog', { name: 'Add this to the existing lead?' });
   await expect(sheet.getByRole('checkbox', { name: 'Afraid of the scanner' })).toBeChecked();

@@ -1,6 +1,6 @@
 import type { Lead } from '@clinic-crm/core/model';
 import { formatPhone } from '@clinic-crm/core/phones';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton, Banner, BottomSheet, ButtonRow, ChoiceRow } from '@/components/common';
@@ -20,10 +20,11 @@ interface DuplicateSheetProps {
   onMerge?: (kept: Lead) => Promise<unknown>;
   onClose: () => void;
   error?: string;
+  children?: ReactNode;
 }
 
 export function DuplicateSheet(props: DuplicateSheetProps) {
-  const { name, matches, onOpen, onSaveAnyway, onMerge, onClose, error } = props;
+  const { name, matches, onOpen, onSaveAnyway, onMerge, onClose, error, children } = props;
   const { t, terms } = useWords();
   const { me } = useDirectory();
   const [chosenId, setChosenId] = useState<string>();
@@ -82,6 +83,7 @@ export function DuplicateSheet(props: DuplicateSheetProps) {
           ))}
         </View>
       )}
+      {children}
     </BottomSheet>
   );
 }

@@ -1,7 +1,9 @@
+import { Banner } from '@/components/common';
 import { DuplicateSheet } from '@/components/leads/DuplicateSheet';
 import { useStoreSelector } from '@/hooks/store';
 import { patientOf } from '@/hooks/sync/useEntryWords';
 import { useReview } from '@/hooks/sync/useReview';
+import { useWords } from '@/i18n';
 
 import { ConflictSheet } from './ConflictSheet';
 import { LateDeleteSheet } from './LateDeleteSheet';
@@ -18,6 +20,7 @@ export function ReviewHost({ onOpenLead }: ReviewHostProps) {
 }
 
 function OpenReview({ entryKey, onOpenLead }: ReviewHostProps & { entryKey: string }) {
+  const { t } = useWords();
   const { reviewCase, ...review } = useReview(entryKey);
   if (!reviewCase) return null;
   const { entry, target, matches } = reviewCase;
@@ -40,7 +43,11 @@ function OpenReview({ entryKey, onOpenLead }: ReviewHostProps & { entryKey: stri
           await review.saveAndMerge(id, command.leadId);
           onOpenLead(id);
         }}
-      />
+      >
+        {command.type === 'createLead' && matches.length > 0 && (
+          <Banner message={t('sync.existingTakesOver', { name: patientOf(entry) })} />
+        )}
+      </DuplicateSheet>
     );
   }
   if (command.type === 'editLead' && opened && target) {

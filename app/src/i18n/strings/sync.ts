@@ -100,6 +100,10 @@ export const syncStrings = {
     'O cadastro de {{name}} foi mesclado com o de {{other}}.',
   ],
   leadGone: ['The clinic no longer has this lead.', 'A clínica não tem mais este lead.'],
+  existingTakesOver: [
+    'Open existing moves what you logged for {{name}} to that lead. For another person, such as a relative, save anyway.',
+    'Abrir existente leva para esse lead o que você registrou para {{name}}. Se for outra pessoa, como um parente, salve mesmo assim.',
+  ],
   addToExisting: ['Add this to the existing lead?', 'Adicionar ao lead existente?'],
   typedForDuplicate: [
     'You entered this for {{name}}, who is already registered as {{other}}.',
