@@ -12,6 +12,9 @@ import { Icon } from './Icon';
 /** Clear of the tab bar, a form's footer and the floating button. */
 const LIFT = 148;
 
+/** Sliding in, Undo would pass under a finger on its way to the footer or the tab bar. */
+const IN_PLACE = { type: 'timing', duration: 0 } as const;
+
 const MARKS = {
   success: { name: 'checkmark-circle', tone: 'accent' },
   error: { name: 'alert-circle', tone: 'danger' },
@@ -22,10 +25,12 @@ function Notice({ message, tone = 'success', action }: ToastContent) {
   const styles = useStyles();
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
-      <Icon {...MARKS[tone]} size={22} />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon {...MARKS[tone]} size={22} />
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && <ActionButton variant="plain" size="small" {...action} />}
     </View>
   );
@@ -39,14 +44,23 @@ const config: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + LIFT} swipeable={false} />;
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + LIFT}
+      swipeable={false}
+      animationConfig={IN_PLACE}
+    />
+  );
 }
 
 const useStyles = themedStyles(palette => ({
+  // What it covers stays usable: only its button takes presses.
   notice: {
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
     width: '90%',
     maxWidth: 480,
     minHeight: 52,
@@ -58,5 +72,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.raised,
     boxShadow: palette.floatingShadow,
   },
+  content: { pointerEvents: 'none', flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1, paddingVertical: space.between, paddingRight: space.sm },
 }));
