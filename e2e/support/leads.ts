@@ -6,9 +6,6 @@ import type { TestServer } from '../../server/src/testing/testServer';
 
 import { field, press } from './controls';
 
-export { addLead } from '../../server/src/testing/leadCalls';
-export { choose, field as textbox, press } from './controls';
-
 export async function leadsOnServer(caller: TestServer['anonymous']): Promise<Lead[]> {
   return (await caller.get<{ leads: Lead[] }>('/leads')).body.leads;
 }
