@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { HOUR_MS, shiftDay, shiftInstant, zoneOf } from '@clinic-crm/core/time';
+
 import { addLead, moveLead } from '../../server/src/testing/leadCalls';
 import { cardIn, countOf } from '../support/board';
 import { choose, field, press } from '../support/controls';
@@ -225,19 +227,26 @@ test('a reminder for Today starts at the next hour once the morning has gone', a
   server,
   clinic,
 }) => {
-  const afternoon = '2027-03-10T17:20:00.000Z';
-  server.clock.set(afternoon);
-  await page.clock.install({ time: afternoon });
+  const zone = zoneOf('America/Sao_Paulo');
+  const today = shiftDay(zone.dayOf(Date.now()), 1);
+  server.clock.set(shiftInstant(zone.startOf(today), 14.25 * HOUR_MS));
   const lead = await addLead(clinic.admin);
   await signIn(page, clinic.admin, `leads/lead/${lead.id}`);
   await press(page, 'Add reminder');
   await press(page, 'Today');
   await expect(page.getByLabel('Due: Time')).toHaveValue('15:00');
-  await expect(page.getByLabel('Due: Date')).toHaveValue('2027-03-10');
+  await expect(page.getByLabel('Due: Date')).toHaveValue(today);
 });
 
 test('a wide screen shows every stage’s chip to a mouse', async ({ clinic, openDevice }) => {
   const desk = { viewport: { width: 1280, height: 800 }, hasTouch: false, locale: 'pt-BR' };
   const page = await openDevice(clinic.admin, { path: 'leads', ...desk });
   await expect(page.getByRole('radio', { name: 'Perdido' })).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a new lead is confirmed by a toast that lets presses through', async ({ page, clinic }) => {
+  await signIn(page, clinic.admin);
+  await typeNewLead(page, 'Ana Teste', '11912345678');
+  await press(page, 'Save');
+  await expect(page.getByText('Lead added')).toHaveCSS('pointer-events', 'none');
 });

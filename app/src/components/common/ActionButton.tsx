@@ -80,7 +80,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 const rowStyles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.between },
   cell: { flexGrow: 1, maxWidth: '100%' },
-  leastWidth: { minWidth: 116 },
+  leastWidth: { minWidth: 108 },
 });
 
 const useStyles = themedStyles(palette => ({

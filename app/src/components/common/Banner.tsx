@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radius, space, themedStyles, usePalette } from '@/theme';
+import { radius, space, themedStyles, useHasLargeText, usePalette } from '@/theme';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -25,12 +25,13 @@ interface BannerProps {
 export function Banner({ tone = 'info', icon = ICONS[tone], title, message, action }: BannerProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const isStacked = useHasLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { borderColor: palette[tone] }]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isStacked && styles.fullWidth]}>
         <Icon name={icon} size={22} tone={tone} />
         <View style={styles.texts}>
           {title ? <AppText weight="bold">{title}</AppText> : null}
@@ -65,6 +66,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     gap: 10,
   },
+  fullWidth: { flexBasis: '100%' },
   texts: { flex: 1, minWidth: 0 },
   action: { marginLeft: 'auto', marginRight: -space.between, marginVertical: -space.sm },
 }));

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   concerns: { gap: space.sm, paddingBottom: space.sm },
   beside: { flexDirection: 'row' },
-  concern: { flexGrow: 1, flexShrink: 1, minWidth: 52, minHeight: TOUCH_TARGET },
+  concern: { flexGrow: 1, flexShrink: 1, minWidth: 60, minHeight: TOUCH_TARGET },
   number: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   large: { fontSize: 20, lineHeight: 26 },
 });

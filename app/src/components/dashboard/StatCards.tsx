@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Panel, type IconName } from '@/components/common';
 import { useFigureWords } from '@/hooks/dashboard/useFigureWords';
-import { space, useHasLargeText } from '@/theme';
+import { space, useHasLargeText, useIsNarrow } from '@/theme';
 
 import { ChangeMark, useSpokenFigure } from './ChangeMark';
 import type { SectionProps } from './sectionProps';
@@ -47,6 +47,7 @@ interface StatCardProps extends Pick<SectionProps, 'onOpen'> {
 
 function StatCard({ figure, icon, isLevel, onOpen }: StatCardProps) {
   const { words } = useFigureWords();
+  const isNarrow = useIsNarrow();
   const isLarge = useHasLargeText();
   return (
     <Panel
@@ -60,7 +61,9 @@ function StatCard({ figure, icon, isLevel, onOpen }: StatCardProps) {
           {words.figure[figure.key]}
         </AppText>
       </View>
-      <AppText variant="figure">{figure.value}</AppText>
+      <AppText variant="figure" style={isNarrow && styles.narrowFigure}>
+        {figure.value}
+      </AppText>
       <View style={styles.detail}>
         {figure.change && <ChangeMark change={figure.change} />}
         {figure.detail !== null && (
@@ -85,6 +88,7 @@ const styles = StyleSheet.create({
   fullWidth: { flexBasis: '100%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   stretched: { flexGrow: 1 },
+  narrowFigure: { fontSize: 22, lineHeight: 28 },
   name: { flexShrink: 1 },
   detail: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, minHeight: 16 },
 });

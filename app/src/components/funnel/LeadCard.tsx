@@ -53,7 +53,7 @@ export function LeadCard({ lead, facts, variant = 'resting' }: LeadCardProps) {
     <View style={[styles.card, styles[variant]]}>
       <View style={styles.row}>
         <View style={styles.person}>
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={2}>
             {lead.name}
           </AppText>
           <AppText tone="muted" numberOfLines={1}>

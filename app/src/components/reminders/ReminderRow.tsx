@@ -32,6 +32,11 @@ export const ReminderRow = memo(function ReminderRow(props: ReminderRowProps) {
   const { t, language, terms } = useWords();
   const due =
     group === 'today' ? formatClock(dueAt, timeZone) : formatMoment(dueAt, timeZone, language);
+  const dueTone = group === 'overdue' ? 'danger' : 'text';
+  const subject =
+    kind === 'appointment' && scheduledAt !== null
+      ? t('reminders.appointmentAt', { moment: formatMoment(scheduledAt, timeZone, language) })
+      : terms.reminder[kind];
   const complete = () => onComplete(reminder);
   const snooze = () => onSnooze(reminder);
 
@@ -45,19 +50,17 @@ export const ReminderRow = memo(function ReminderRow(props: ReminderRowProps) {
             </AppText>
             <View style={styles.line}>
               <Icon name={KIND_ICONS[kind]} size={14} tone="muted" />
-              <AppText tone="muted">{terms.reminder[kind]}</AppText>
-              <AppText variant="label" tone={group === 'overdue' ? 'danger' : 'text'}>
+              <AppText variant="caption" tone="muted" style={styles.subject}>
+                {subject}
+              </AppText>
+            </View>
+            <View style={[styles.line, styles.wrapping]}>
+              <Icon name="notifications-outline" size={14} tone={dueTone} />
+              <AppText variant="label" tone={dueTone}>
                 {due}
               </AppText>
               {pending === 1 && <PendingMark />}
             </View>
-            {kind === 'appointment' && scheduledAt !== null && (
-              <AppText variant="caption" tone="muted">
-                {t('reminders.appointmentAt', {
-                  moment: formatMoment(scheduledAt, timeZone, language),
-                })}
-              </AppText>
-            )}
           </Tappable>
           <RoundButton
             variant="plain"
@@ -80,5 +83,7 @@ const styles = StyleSheet.create({
   panel: { paddingRight: space.between },
   content: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, gap: 2, paddingVertical: space.between },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  subject: { flexShrink: 1 },
 });

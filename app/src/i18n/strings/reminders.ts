@@ -11,7 +11,7 @@ export const remindersStrings = {
     'Aqui aparecem os contatos a retomar e os agendamentos. Para adicionar um, abra um lead e toque em Criar lembrete.',
   ],
   openLeads: ['Go to leads', 'Ver leads'],
-  appointmentAt: ['Booked for {{moment}}', 'Agendado para {{moment}}'],
+  appointmentAt: ['Appointment on {{moment}}', 'Agendado para {{moment}}'],
   done: ['Done', 'Concluir'],
   snooze: ['Snooze 1 day', 'Adiar 1 dia'],
   markDone: ['Mark done: {{name}}', 'Concluir: {{name}}'],
