@@ -74,8 +74,7 @@ async function listReport(
 export async function runJob(job: ReportJob, signal: AbortSignal): Promise<JobResult> {
   if (job.task === 'summary') {
     const report = summaryReport(job.summary, job.order, job.directory);
-    const rows = report.sections.reduce((sum, section) => sum + section.rows.length, 0);
-    return { rows, file: await spool(WRITERS[job.format](report)) };
+    return { rows: job.summary.created, file: await spool(WRITERS[job.format](report)) };
   }
   return readWithTicket(job.ticket, async reader => {
     const isJson = job.task === 'list' && job.format === 'json';

@@ -20,6 +20,8 @@ def described(sheet):
         "rows": [[cell.value for cell in row] for row in rows],
         "formats": [[cell.number_format for cell in row] for row in rows],
         "formulas": [cell.coordinate for row in rows for cell in row if cell.data_type == "f"],
+        "widths": [column.width for column in sheet.column_dimensions.values()],
+        "heights": [sheet.row_dimensions[row[0].row].height for row in rows],
         "frozen": sheet.freeze_panes,
         "filter": sheet.auto_filter.ref,
         "printTitles": sheet.print_title_rows,

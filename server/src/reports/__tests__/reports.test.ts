@@ -266,7 +266,7 @@ onEachEngine('reports', kit => {
       more: false,
       entries: [
         { memberId: null, report: 'personal_data', rows: 1, from: null },
-        { memberId: staff.memberId, report: 'summary', format: 'html', ...APRIL },
+        { memberId: staff.memberId, report: 'summary', format: 'html', rows: 0, ...APRIL },
         { memberId: admin.memberId, report: 'leads', format: 'xlsx', rows: 1, ...MARCH },
       ],
     });

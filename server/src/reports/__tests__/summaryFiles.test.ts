@@ -15,7 +15,7 @@ import { importFile } from '../../imports/__tests__/support';
 import { addLead } from '../../testing/leadCalls';
 
 import { MARCH, NOW, openFileKit } from './fileKit';
-import { convertWithLibreOffice, readCsv, readWithOpenpyxl, SHOWN_CELLS } from './readers';
+import { convertWithLibreOffice, readCsv, readPdf, readWithOpenpyxl, SHOWN_CELLS } from './readers';
 import { getReport, storeLeads } from './support';
 
 const { server, printer } = await openFileKit();
@@ -151,3 +151,15 @@ describe('a clinic that has lost a lead from every stage', async () => {
     expect((await fileOf(clinic, format, {})).toString()).not.toMatch(/Previous period|before: /);
   });
 });
+
+test('no page break cuts a printed workbook’s chart', async () => {
+  const clinic = await server.addClinic();
+  const examIds = [];
+  for (let index = 0; index < 22; index++) {
+    examIds.push((await clinic.admin.post('/exams', { name: `Exam ${index}` })).body.exam.id);
+  }
+  await addLead(clinic.admin, { examIds });
+  const workbook = await fileOf(clinic, 'xlsx', {});
+  const printed = await convertWithLibreOffice({ 'a.xlsx': workbook }, 'pdf');
+  expect(readPdf(printed['a.pdf'])).toHaveLength(readWithOpenpyxl(workbook).length);
+}, 120_000);

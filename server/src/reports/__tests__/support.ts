@@ -10,18 +10,19 @@ import { writeXlsx } from '../writers/xlsx/workbook';
 
 const WRITERS = { csv: writeCsv, xlsx: writeXlsx, html: writePrintLayout };
 
-const listOf = (titles, rows) => ({
+const listOf = (titles, batches) => ({
   kind: 'list',
   cover: { title: 'Leads', language: 'en', clinicName: 'C', period: 'P', filters: 'F', facts: [] },
-  columns: titles.map(title => ({ key: title, title, kind: 'text' })),
-  rowCount: rows.length,
-  batches: [rows],
+  columns: titles.map(title => ({ key: title, title, kind: title === 'Notes' ? 'prose' : 'text' })),
+  rowCount: batches.flat().length,
+  batches,
 });
 
 /** A list of text columns, straight from a writer. */
-export async function listFile(format, titles, rows) {
+export async function listFile(format, titles, ...batches) {
   const pieces = [];
-  for await (const piece of WRITERS[format](listOf(titles, rows))) pieces.push(Buffer.from(piece));
+  for await (const piece of WRITERS[format](listOf(titles, batches)))
+    pieces.push(Buffer.from(piece));
   return Buffer.concat(pieces);
 }
 

@@ -5,6 +5,7 @@ import { startTestServer } from '../../testing/testServer';
 import { ReportThread } from '../reportThread';
 import { textWidth, wrapText } from '../writers/print/lettering';
 
+import { readWithOpenpyxl } from './readers';
 import { listFile, manyLeads, storeLeads } from './support';
 
 test('wrapped lines fit their width and lose no character', () => {
@@ -25,6 +26,24 @@ test('a PDF of endless text is refused, not cut short', async () => {
   await expect(listFile('html', ['Notes'], rows)).rejects.toMatchObject({
     code: 'too_much_text_for_pdf',
   });
+});
+
+test.each([
+  'Ligar somente depois das 18 horas, não atende no trabalho. ',
+  'RESSONÂNCIA MAGNÉTICA COM CONTRASTE; MAMOGRAFIA QUANDO CHEGAR. ',
+])('a sheet’s row is tall enough for many times “%s”', async sentence => {
+  const notes = sentence.repeat(15);
+  const [{ widths, heights }] = readWithOpenpyxl(await listFile('xlsx', ['Notes'], [[notes]]));
+  const arial = { size: 10 };
+  const lines = wrapText(notes, widths[0] * textWidth('0', arial), arial);
+  expect(heights[1]).toBeGreaterThanOrEqual(lines.length * 13);
+});
+
+test('a sheet’s columns leave room for rows that come after the first batch', async () => {
+  const later = ['Maria da Conceição', 'Tem claustrofobia: explicar como é o aparelho.'];
+  const file = await listFile('xlsx', ['Name', 'Notes'], [['Ana', '']], [later]);
+  const [{ widths }] = readWithOpenpyxl(file);
+  later.forEach((text, index) => expect(widths[index]).toBeGreaterThan(text.length));
 });
 
 test('a job stops when it is cancelled or its thread ends, and the next one runs', async () => {

@@ -41,12 +41,15 @@ function figureStyle({ kind, value }: Figure): StyleName {
 export const isLeftAligned = (kind: CellKind): boolean =>
   isTextKind(kind) || kind === 'day' || kind === 'moment';
 
-/** Gives a function that writes one `<row>` of these columns. */
+/**
+ * Gives a function that writes one `<row>` of these columns. A height that is not fixed is only a
+ * first guess, which a spreadsheet may improve on.
+ */
 export function rowWriter(
   columns: Column[],
   strings: SharedStrings,
   styleOf: (column: Column, index: number) => StyleName = column => column.kind
-): (row: Row, rowNumber: number, height?: number) => string {
+): (row: Row, rowNumber: number, height?: number, isFixed?: boolean) => string {
   const writers = columns.map((column, index) => {
     const start = `<c r="${columnLetters(index)}`;
     const style = `" s="${styleIndex(styleOf(column, index))}"`;
@@ -60,53 +63,11 @@ export function rowWriter(
       return `${start}${rowNumber}" s="${ownStyle}"><v>${spreadsheetNumber(figure)}</v></c>`;
     };
   });
-  return (row, rowNumber, height) => {
+  return (row, rowNumber, height, isFixed = true) => {
     const number = String(rowNumber);
-    let xml = `<row r="${number}"${height ? ` ht="${height}" customHeight="1"` : ''}>`;
+    const size = height ? ` ht="${height}" customHeight="${Number(isFixed)}"` : '';
+    let xml = `<row r="${number}"${size}>`;
     writers.forEach((write, index) => (xml += write(row[index] ?? null, number)));
     return `${xml}</row>`;
   };
-}
-
-const WIDTH = { day: 12, moment: 17, number: 13, longestText: 34, longestProse: 56, padding: 2 };
-
-/** Widths in characters that fit the header and these rows. Longer text wraps. */
-export function fittedWidths(columns: Column[], rows: Row[], headerRoom: number): number[] {
-  return columns.map(({ title, kind }, index) => {
-    const header = title.length + headerRoom;
-    if (kind === 'day' || kind === 'moment') return Math.max(header, WIDTH[kind]);
-    if (!isTextKind(kind)) return Math.max(header, WIDTH.number);
-    const longest = rows.reduce((most, row) => {
-      const cell = row[index];
-      return typeof cell === 'string' ? Math.max(most, cell.length) : most;
-    }, 0);
-    const limit = kind === 'prose' ? WIDTH.longestProse : WIDTH.longestText;
-    return Math.max(header, Math.min(longest + WIDTH.padding, limit));
-  });
-}
-
-/** In points. No spreadsheet takes a taller row. */
-const HEIGHT = { line: 13, padding: 4, tallest: 409 };
-
-function lineCount(text: string, width: number): number {
-  // Lines end between words, so a wrapped one is never quite full.
-  const linesOf = ({ length }: string) => (length <= width ? 1 : Math.ceil(length / (width * 0.9)));
-  if (!text.includes('\n')) return linesOf(text);
-  return text.split('\n').reduce((sum, line) => sum + linesOf(line), 0);
-}
-
-/** Merged cells never grow with their text, and others do not in every viewer. */
-export function fittedHeight(row: Row, widths: number[]): number {
-  const lines = row.reduce<number>(
-    (most, cell, index) =>
-      typeof cell === 'string' ? Math.max(most, lineCount(cell, widths[index] ?? 1)) : most,
-    1
-  );
-  return Math.min(lines * HEIGHT.line + HEIGHT.padding, HEIGHT.tallest);
-}
-
-/** The same, but nothing for a row of one line. */
-export function wrappedHeight(row: Row, widths: number[]): number | undefined {
-  const height = fittedHeight(row, widths);
-  return height > HEIGHT.line + HEIGHT.padding ? height : undefined;
 }

@@ -5,8 +5,9 @@ import { INK } from '../../model/inks';
 import type { Column, Cover, Fact, ListReport, Section } from '../../model/report';
 import { FILE_WORDS } from '../../model/words';
 
-import { fittedHeight, fittedWidths, isLeftAligned, rowWriter, wrappedHeight } from './cells';
+import { isLeftAligned, rowWriter } from './cells';
 import { chartXml, drawingXml } from './chart';
+import { fittedHeight, fittedWidths, wrappedHeight } from './fitting';
 import type { SharedStrings } from './sharedStrings';
 import { columnLetters, NAMESPACE, rgb, XML_DECLARATION, xmlText } from './xml';
 
@@ -27,6 +28,8 @@ const HEADER_ROOM = { filter: 4, plain: 3 };
 const SECTION_HEADER_ROW = 4;
 /** A longer section is printed upright, to keep it on the page of its chart. */
 const MOST_LANDSCAPE_ROWS = 24;
+/** Up to this, a section is shrunk to one page, so that no page break cuts its chart. */
+const MOST_ONE_PAGE_ROWS = 60;
 const ABOUT_WIDTHS = [24, 72];
 const TEXT_COLUMN: Column = { title: '', kind: 'text' };
 
@@ -50,13 +53,17 @@ function sheetStart(widths: number[], options: { frozenRows?: number; gridLines:
 }
 
 /** A4, one page wide, with the clinic and the page number at the foot. */
-function printSetUp({ clinicName, period, language }: Cover, orientation: Orientation): string {
+function printSetUp(
+  { clinicName, period, language }: Cover,
+  orientation: Orientation,
+  isOnePage = false
+): string {
   // `&` starts a code here, and Excel repairs a footer of over 255 characters.
   const clinic = Array.from(clinicName).slice(0, 60).join('').replaceAll('&', '&&');
   const footer = `&L ${clinic} · ${period}&R${FILE_WORDS[language].page('&P', '&N')}`;
   return (
     '<pageMargins left="0.4" right="0.4" top="0.5" bottom="0.7" header="0.3" footer="0.3"/>' +
-    `<pageSetup paperSize="9" orientation="${orientation}" fitToWidth="1" fitToHeight="0"/>` +
+    `<pageSetup paperSize="9" orientation="${orientation}" fitToWidth="1" fitToHeight="${Number(isOnePage)}"/>` +
     `<headerFooter><oddFooter>${xmlText(footer)}</oddFooter></headerFooter>`
   );
 }
@@ -76,10 +83,10 @@ export function listSheet(report: ListReport, strings: SharedStrings): Sheet {
     for await (const rows of report.batches) {
       // Widths come before the rows, so they are fitted to the first batch.
       if (rowNumber === 1 && rows.length > 0) {
-        widths = fittedWidths(columns, rows, HEADER_ROOM.filter);
+        widths = fittedWidths(columns, rows, HEADER_ROOM.filter, rows.length < rowCount);
         yield start(widths);
       }
-      yield rows.map(row => writeRow(row, ++rowNumber, wrappedHeight(row, widths))).join('');
+      yield rows.map(row => writeRow(row, ++rowNumber, wrappedHeight(row, widths), false)).join('');
       await strings.flush();
     }
     if (rowNumber === 1) yield start(fittedWidths(columns, [], HEADER_ROOM.filter));
@@ -157,7 +164,11 @@ export function sectionSheet(section: Section, cover: Cover, strings: SharedStri
       '</sheetData><mergeCells count="2">',
       `<mergeCell ref="A2:${lastColumn}2"/><mergeCell ref="A3:${lastColumn}3"/></mergeCells>`,
       isHeatmap ? colorScale(`B${firstRow}:${lastColumn}${SECTION_HEADER_ROW + rows.length}`) : '',
-      printSetUp(cover, rows.length > MOST_LANDSCAPE_ROWS ? 'portrait' : 'landscape'),
+      printSetUp(
+        cover,
+        rows.length > MOST_LANDSCAPE_ROWS ? 'portrait' : 'landscape',
+        rows.length <= MOST_ONE_PAGE_ROWS
+      ),
       isPlotted ? '<drawing r:id="rId1"/></worksheet>' : '</worksheet>',
     ],
     drawing: isPlotted
