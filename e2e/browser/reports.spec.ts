@@ -2,9 +2,9 @@ import { DAY_MS, toInstant } from '@clinic-crm/core/time';
 
 import { importFile } from '../../server/src/imports/__tests__/support';
 import { addLead } from '../../server/src/testing/leadCalls';
-import { button, heading } from '../support/controls';
+import { button, choose, heading } from '../support/controls';
 import { cardOf } from '../support/dashboard';
-import { choose, exportFile } from '../support/exports';
+import { exportFile } from '../support/exports';
 import { checkScreen, expect, openTab, signIn, test } from '../support/fixtures';
 import { typeNewLead } from '../support/leads';
 
