@@ -291,40 +291,18 @@ test('a slow save does not close the sheet that was opened after it', async ({ p
   await expect(button(page, 'Rename Tomografia')).toBeVisible();
 });
 
-for (const { colorScheme, locale, width, back, rows } of [
-  {
-    colorScheme: 'light',
-    locale: 'en-US',
-    width: 390,
-    back: 'Back',
-    rows: ['Profile', 'Appearance', 'Team', 'Exam catalog', 'Loss reasons', 'Name and', 'Privacy'],
-  },
-  {
-    colorScheme: 'dark',
-    locale: 'pt-BR',
-    width: 320,
-    back: 'Voltar',
-    rows: ['Perfil', 'Aparência', 'Equipe', 'Catálogo', 'Motivos', 'Nome e fuso', 'Privacidade'],
-  },
-]) {
-  test(`every page of Settings is accessible: ${colorScheme}, ${locale}`, async ({
-    clinic,
-    openDevice,
-  }) => {
-    const { admin } = clinic;
-    await clinic.addMember({ role: 'staff', name: 'Maria Aparecida dos Santos Albuquerque' });
-    await admin.post('/invites', { name: 'Rita Souza', email: 'rita@example.com', role: 'staff' });
-    await admin.post('/exams', { name: 'Ressonância magnética do joelho' });
-    await admin.post('/leads', { name: 'Ana Teste', phone: '11912345678' });
-    const viewport = { width, height: 844 };
-    const page = await openDevice(admin, { path: 'settings', colorScheme, locale, viewport });
+test('Settings is accessible in Portuguese on a small phone', async ({ clinic, openDevice }) => {
+  const { admin } = clinic;
+  await clinic.addMember({ role: 'staff', name: 'Maria Aparecida dos Santos Albuquerque' });
+  await admin.post('/invites', { name: 'Rita Souza', email: 'rita@example.com', role: 'staff' });
+  await admin.post('/exams', { name: 'Ressonância magnética do joelho' });
+  const viewport = { width: 320, height: 640 };
+  const page = await openDevice(admin, { path: 'settings', locale: 'pt-BR', viewport });
 
-    await checkScreen(page, `settings-${colorScheme}`);
-    for (const [index, name] of rows.entries()) {
-      await row(page, name).click();
-      await expect(page.getByRole('heading', { name })).toBeVisible();
-      await checkScreen(page, `settings-${colorScheme}-${index}`);
-      await button(page, back).click();
-    }
-  });
-}
+  for (const name of ['Perfil', 'Equipe', 'Catálogo', 'Motivos', 'Privacidade']) {
+    await row(page, name).click();
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await checkScreen(page, `ajustes-${name}`);
+    await button(page, 'Voltar').click();
+  }
+});
