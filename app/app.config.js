@@ -15,7 +15,7 @@ const UNUSED_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
-module.exports = {
+module.exports = withoutDatabaseBackup({
   name: 'Clinic CRM',
   slug: 'clinic-crm',
   scheme: 'cliniccrm',
@@ -59,8 +59,7 @@ module.exports = {
       },
     ],
     ['expo-sqlite', { useSQLCipher: true }],
-    withoutDatabaseBackup,
   ],
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { serverUrl: process.env.SERVER_URL },
-};
+});
