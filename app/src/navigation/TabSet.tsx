@@ -68,6 +68,8 @@ export function TabSet({ onOpenLead }: TabSetProps) {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        // Beside the icon, a label would run under the badge.
+        tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.muted,
         // Five labels leave no room to grow. As in iOS's own tab bar, they keep their size.

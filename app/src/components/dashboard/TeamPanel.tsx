@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Tappable } from '@/components/common';
 import { useFigureWords } from '@/hooks/dashboard/useFigureWords';
 import { useTeamTable } from '@/hooks/dashboard/useTeamTable';
-import { space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { space, themedStyles, TOUCH_TARGET, useIsWide } from '@/theme';
 
 import { useShortList } from './BarList';
 import { FigurePanel } from './HowCounted';
@@ -23,9 +23,9 @@ export function TeamPanel({ summary, onOpen }: SectionProps) {
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
   // The two halves are laid out apart, so only a fixed height keeps their rows level.
   const height = TOUCH_TARGET * scale;
-  // The columns in view fill it, so that its edge does not cut through the next one.
+  // On a phone the columns in view fill it, so that its edge does not cut through the next one.
   const inView = Math.max(Math.floor(widths.visible / (COLUMN_WIDTH * scale)), 1);
-  const filling = inView < columns.length && { minWidth: widths.visible / inView };
+  const filling = !useIsWide() && inView < columns.length && { minWidth: widths.visible / inView };
 
   const heading = (title: string, by: number | null) => (
     <SortHeading
