@@ -4,8 +4,6 @@ import type { Page } from '@playwright/test';
 
 import { button } from './controls';
 
-export { choose } from './controls';
-
 /** Presses the export button, and gives the file that the browser downloads. */
 export async function exportFile(page: Page, buttonName = 'Export and share') {
   const [download] = await Promise.all([
