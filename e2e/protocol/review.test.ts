@@ -8,6 +8,7 @@ import { addLead } from '../../server/src/testing/leadCalls';
 import { onEachEngine } from '../../server/src/testing/onEachEngine';
 import type { TestServer } from '../../server/src/testing/testServer';
 
+import { serverRows } from './support/equality';
 import { OFFLINE, ONLINE, type TestDevice } from './support/testDevice';
 import { clinicWithDevice } from './support/world';
 
@@ -97,6 +98,18 @@ onEachEngine('work in review', kit => {
     expect(await device.lead(leadId)).toMatchObject({ stage: 'negotiating', notes: 'First notes' });
     expect(await device.unsettled()).toEqual([]);
     await expectInStep();
+  });
+
+  test('notes retyped while an edit waits as a duplicate join its own', async () => {
+    const { device, lead, admin } = await clinicWithDevice(kit.server);
+    const other = await addLead(admin);
+    await device.edit(lead.id, { phone: other.phone, notes: 'First' });
+    await device.sync();
+    await device.edit(lead.id, { notes: 'Second' });
+    await decideFirst(device, { kind: 'resend', allowDuplicate: true });
+    await applySuggested(device);
+    const { leads } = await serverRows(admin);
+    expect(leads.find(({ id }) => id === lead.id).notes).toBe('First\n\nSecond');
   });
 
   test('"Open existing" hands over history and reminders, and asks about the edits', async () => {

@@ -9,7 +9,7 @@ import type { OutboxEntry } from '@/services/replica';
 import { PLAIN_FIELDS } from '@/services/sync/changedFields';
 import { SERVER_FAILED } from '@/services/sync/exchange';
 import { intendedValues, type ComparedField } from '@/services/sync/review/comparison';
-import { TYPED_FOR_DUPLICATE } from '@/services/sync/review/decisions';
+import { NOTES_RETYPED, TYPED_FOR_DUPLICATE } from '@/services/sync/review/decisions';
 
 import { useNames } from '../leads/useNames';
 
@@ -30,6 +30,7 @@ const FIELD_NAMES = {
 const REWORDED_CAUSES = [
   SERVER_FAILED,
   TYPED_FOR_DUPLICATE,
+  NOTES_RETYPED,
   'lead_not_found',
   'member_unavailable',
 ] as const;

@@ -73,6 +73,10 @@ export const syncStrings = {
     'The server kept failing to save this.',
     'O servidor falhou várias vezes ao salvar isto.',
   ],
+  cause_notes_retyped: [
+    'You typed these notes while earlier ones were waiting for review.',
+    'Você digitou estas observações enquanto outras aguardavam revisão.',
+  ],
   cause_typed_for_duplicate: [
     'Entered for a patient who was already registered.',
     'Digitado para um paciente que já estava cadastrado.',

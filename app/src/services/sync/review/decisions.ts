@@ -16,6 +16,8 @@ import { repaired, type Replacements } from './repairs';
 /** The cause of an edit that was typed for a duplicate, and now awaits the lead that already existed. */
 export const TYPED_FOR_DUPLICATE = 'typed_for_duplicate';
 
+export const NOTES_RETYPED = 'notes_retyped';
+
 export type Decision =
   | { kind: 'discard' }
   /** `target` is the lead as the review sheet showed it. */
@@ -108,9 +110,22 @@ async function resend(
   if (allowDuplicate && (command.type === 'createLead' || command.type === 'editLead')) {
     command = { ...command, allowDuplicate };
   }
+  if (command.type === 'editLead') await holdRetypedNotes(deciding, command.changes.notes);
   command = withOwnReminder(command, entry, newId());
   await write.outbox.update({ ...entry, key, command, state: 'queued', cause: undefined });
   return command.leadId;
+}
+
+/** Notes typed while these were off the screen would replace them, so they go to review. */
+async function holdRetypedNotes({ write: { outbox }, entry }: Deciding, notes?: string) {
+  if (notes === undefined) return;
+  let latest = notes;
+  for (const later of await outbox.queuedAfter(entry)) {
+    const typed = later.command.type === 'editLead' ? later.command.changes.notes : undefined;
+    if (typed === undefined) continue;
+    if (later.opened?.notes === latest) latest = typed;
+    else await outbox.update({ ...later, state: 'review', cause: { code: NOTES_RETYPED } });
+  }
 }
 
 /** A reminder that has gone, or whose member has, comes back as one of mine. */
