@@ -1,9 +1,9 @@
 import { Refusal } from '@clinic-crm/core/problems';
 import { MINUTE_MS } from '@clinic-crm/core/time';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import type { Settings } from '../settings';
 
@@ -22,14 +22,19 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+/** Built once: Fastify's plugin for it would parse the policy again for each request. */
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+  // Social sign-in on the web returns through a pop-up.
+  crossOriginOpenerPolicy: false,
+  frameguard: { action: 'deny' },
+  strictTransportSecurity: { includeSubDomains: false },
+});
+
 export async function addGuards(app: FastifyInstance, settings: Settings): Promise<void> {
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
-    // Social sign-in on the web returns through a pop-up.
-    crossOriginOpenerPolicy: false,
-    frameguard: { action: 'deny' },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done())
+  );
   if (settings.corsOrigins.length > 0) {
     await app.register(cors, {
       origin: settings.corsOrigins,

@@ -57,13 +57,14 @@ async function* walk<T>(
   readAfter: (position: Position) => Promise<T[]>,
   positionOf: (row: T) => Position
 ): AsyncIterable<T[]> {
-  for (let position: Position = [start, '']; ;) {
-    const page = await readAfter(position);
-    const last = page.at(-1);
-    if (last === undefined) return;
-    position = positionOf(last);
-    yield page;
+  let page = await readAfter([start, '']);
+  for (let last = page.at(-1); last !== undefined; last = page.at(-1)) {
+    // PostgreSQL reads the next page while this one is written.
+    const next = readAfter(positionOf(last));
+    next.catch(() => undefined);
     await setImmediate(undefined, { signal });
+    yield page;
+    page = await next;
   }
 }
 

@@ -38,10 +38,7 @@ function linesWriter(columns: Column[], language: Language): (rows: Row[]) => st
     return amount.replace('.', decimalMark);
   };
   const line = (row: Row): string => {
-    let text = '';
-    columns.forEach((column, index) => {
-      text += (index === 0 ? '' : separator) + cellText(row[index], column);
-    });
+    const text = columns.map((column, index) => cellText(row[index], column)).join(separator);
     // A lone empty cell is quoted, since readers skip blank lines.
     return `${text || '""'}\r\n`;
   };
