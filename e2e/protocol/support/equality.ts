@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 
+import { readBoard } from '@/services/replica/boardQueries';
+
 import type { apiClient } from '../../../server/src/testing/apiClient';
 import { pullHistory, pullLeads } from '../../../server/src/testing/leadCalls';
 
@@ -37,4 +39,13 @@ export async function expectEqualToServer(
     interactions: settled(server.interactions),
     directory: [server.clinic, byId(server.members), byId(server.exams)],
   });
+
+  const unfiltered = { ownerId: null, source: null, examId: null };
+  for (const { stage, count } of await device.engine.read(db =>
+    readBoard(db, unfiltered, () => 1)
+  )) {
+    expect(count, `the count of ${stage}`).toBe(
+      server.leads.filter(lead => lead.stage === stage).length
+    );
+  }
 }

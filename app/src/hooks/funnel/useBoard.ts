@@ -34,7 +34,8 @@ export function useBoard() {
     setLanding({ ...lead, stage: changes.stage, stageChangedAt: engine.now(), pending: true });
     try {
       const moved = await engine.edit(lead, changes);
-      await refetch();
+      // The edit has already started this read.
+      await refetch({ cancelRefetch: false });
       return moved;
     } finally {
       setLanding(null);

@@ -33,8 +33,12 @@ export async function readBoard(
   const column = `FROM leads WHERE ${['stage = ?', ...active.map(([, test]) => test)].join(' AND ')}`;
   const paramsOf = (stage: Stage) => [stage, ...active.map(([name]) => filters[name])];
 
+  const countOne =
+    active.length > 0
+      ? `SELECT count(*) ${column}`
+      : 'SELECT count FROM stageCounts WHERE stage = ?';
   const [counts] = await db.all<Record<Stage, number>>(
-    `SELECT ${STAGES.map(stage => `(SELECT count(*) ${column}) AS "${stage}"`).join(', ')}`,
+    `SELECT ${STAGES.map(stage => `(${countOne}) AS "${stage}"`).join(', ')}`,
     STAGES.flatMap(paramsOf)
   );
   const firstCards = `SELECT * FROM (SELECT rowid ${column} ORDER BY stageChangedAt DESC LIMIT ?)`;

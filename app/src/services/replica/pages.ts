@@ -6,6 +6,7 @@ import type { ReplicaWrite } from './replica';
 import { deleteRows, putInteractions, putLeads, putReminders, putRemovedLeads } from './rowWrites';
 import { LEAD_INDEXES } from './schema';
 import { IN_LIST, type SqlWriter } from './sql';
+import { keepStageCounts } from './stageCounts';
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 const leadIdsOf = (rows: { leadId: string }[]) => rows.map(({ leadId }) => leadId);
@@ -45,7 +46,10 @@ export async function storeLeadsPage(
   await deleteRows(tx, 'outbox', 'leadId', erased);
   const showing = await outbox.showing();
   await layOverlay(tx, showing, directory);
-  if (!state.hasLeads && !page.more) await buildLeadIndexes(tx);
+  if (!state.hasLeads && !page.more) {
+    await buildLeadIndexes(tx);
+    await keepStageCounts(tx);
+  }
 
   write.state = {
     ...state,

@@ -5,6 +5,7 @@ import type { ReplicaDatabase } from './database';
 import { Outbox, OutboxReader, type OutboxCounts, type OutboxEntry } from './outbox';
 import { layOverlay, liftOverlay } from './overlay';
 import type { SqlReader, SqlWriter } from './sql';
+import { keepStageCounts } from './stageCounts';
 
 const COPY_LIFETIME_MS = 30 * DAY_MS;
 
@@ -53,7 +54,10 @@ export class Replica {
     const replica = new Replica(database, owner, stored);
     const isExpired = stored.lastSyncMs !== null && nowMs - stored.lastSyncMs > COPY_LIFETIME_MS;
     await replica.write(async write => {
-      if (stored.owner === owner && !isExpired) return;
+      if (stored.owner === owner && !isExpired) {
+        if (stored.hasLeads) await keepStageCounts(write.tx);
+        return;
+      }
       await emptyCopy(write.tx);
       write.state = { ...NO_COPY, owner, needsScrub: stored.owner !== null || stored.needsScrub };
     });
