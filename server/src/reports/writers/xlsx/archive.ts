@@ -1,5 +1,4 @@
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { crc32, createDeflateRaw } from 'node:zlib';
 
@@ -13,7 +12,7 @@ export interface ArchiveEntry {
 }
 
 /** Higher levels take several times as long to save a few percent. The room lets rows run ahead. */
-const COMPRESSION = { level: 2, chunkSize: 2 ** 17, writableHighWaterMark: 2 ** 21 };
+const COMPRESSION = { level: 2, chunkSize: 2 ** 17, writableHighWaterMark: 2 ** 20 };
 
 /** Node compresses on another thread, where JSZip's own code would double an export's time. */
 async function deflated({ content }: ArchiveEntry) {
@@ -27,7 +26,9 @@ async function deflated({ content }: ArchiveEntry) {
       yield bytes;
     }
   }
-  const bytes = await pipeline(measured, createDeflateRaw(COMPRESSION), buffer);
+  const deflater = createDeflateRaw(COMPRESSION);
+  const [chunks] = await Promise.all([deflater.toArray(), pipeline(measured, deflater)]);
+  const bytes = Buffer.concat(chunks as Buffer[]);
   return new CompressedObject(bytes.length, size, checksum, DEFLATE, bytes);
 }
 
