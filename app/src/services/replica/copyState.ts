@@ -48,7 +48,6 @@ export function saveCopyState(tx: SqlWriter, state: CopyState): Promise<void> {
 
 /** Deletes everything that came from the server. The outbox stays. */
 export async function emptyCopy(tx: SqlWriter): Promise<void> {
-  for (const table of ['leads', 'interactions', 'reminders', 'covered', 'removedLeads']) {
-    await tx.run(`DELETE FROM ${table}`);
-  }
+  const tables = ['leads', 'leadNumbers', 'interactions', 'reminders', 'covered', 'removedLeads'];
+  for (const table of tables) await tx.run(`DELETE FROM ${table}`);
 }

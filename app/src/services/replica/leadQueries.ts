@@ -2,6 +2,7 @@ import type { Stage } from '@clinic-crm/core/model';
 import { digitsOf, isDuplicate, phoneTail, readPhone } from '@clinic-crm/core/phones';
 import { foldText } from '@clinic-crm/core/text';
 
+import { OF_LEADS } from './leadNumbers';
 import type { SqlReader } from './sql';
 import {
   findLead,
@@ -108,10 +109,11 @@ export async function readLeadRecord(db: SqlReader, leadId: string, historyLimit
   if (!lead) return { lead, removal: await findRemoval(db, leadId) };
   return {
     lead,
-    history: await selectInteractions(db, 'WHERE leadId = ? ORDER BY at DESC, rowid DESC LIMIT ?', [
-      leadId,
-      historyLimit,
-    ]),
+    history: await selectInteractions(
+      db,
+      `WHERE ${OF_LEADS} ORDER BY at DESC, rowid DESC LIMIT ?`,
+      [JSON.stringify([leadId]), historyLimit]
+    ),
     reminders: await selectReminders(db, "WHERE leadId = ? AND status = 'open' ORDER BY dueAt", [
       leadId,
     ]),

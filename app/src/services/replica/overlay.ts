@@ -2,6 +2,7 @@ import { applyCommand, rowsAfter, type LeadRows, type Outcome } from '@clinic-cr
 import { Refusal } from '@clinic-crm/core/problems';
 
 import type { ClinicDirectory } from './copyState';
+import { OF_LEADS } from './leadNumbers';
 import type { NewEntry, OutboxEntry } from './outbox';
 import { deleteRows, putInteractions, putLeads, putReminders } from './rowWrites';
 import { IN_LIST, type SqlReader, type SqlWriter } from './sql';
@@ -58,7 +59,7 @@ export async function liftOverlay(tx: SqlWriter, leadIds?: string[]): Promise<st
   await writeStoredRows(tx, rows);
   // A seen command is not applied again, so its entry stays until the history feed brings the real one.
   await tx.run(
-    `DELETE FROM interactions WHERE leadId ${IN_LIST} AND pendingKey IS NOT NULL
+    `DELETE FROM interactions WHERE ${OF_LEADS} AND pendingKey IS NOT NULL
       AND pendingKey NOT IN (SELECT key FROM outbox WHERE state = 'seen')`,
     [JSON.stringify(lifted)]
   );

@@ -1,6 +1,7 @@
 import type { InteractionsPage, LeadsPage, Removal } from '@clinic-crm/core/sync';
 
 import { emptyCopy, type ClinicDirectory } from './copyState';
+import { numberAllLeads, OF_LEADS } from './leadNumbers';
 import { layOverlay, liftOverlay } from './overlay';
 import type { ReplicaWrite } from './replica';
 import { deleteRows, putInteractions, putLeads, putReminders, putRemovedLeads } from './rowWrites';
@@ -71,6 +72,7 @@ export async function storeLeadsPage(
 }
 
 export async function storeHistoryPage(write: ReplicaWrite, page: InteractionsPage): Promise<void> {
+  if (write.state.historyCursor === null) await numberAllLeads(write.tx);
   await putInteractions(write.tx, page.interactions);
   const settled = page.more ? [] : await write.outbox.dropSeen();
   write.state = { ...write.state, historyCursor: page.cursor };
@@ -105,9 +107,10 @@ async function removeReminders(tx: SqlWriter, ids: string[]): Promise<{ leadId: 
 }
 
 async function removeLeads(tx: SqlWriter, removals: Removal[]): Promise<void> {
+  if (removals.length === 0) return;
   const leadIds = idsOf(removals);
   await deleteRows(tx, 'leads', 'id', leadIds);
-  await deleteRows(tx, 'interactions', 'leadId', leadIds);
+  await tx.run(`DELETE FROM interactions WHERE ${OF_LEADS}`, [JSON.stringify(leadIds)]);
   await deleteRows(tx, 'reminders', 'leadId', leadIds);
   await putRemovedLeads(tx, removals);
 }

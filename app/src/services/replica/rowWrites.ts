@@ -4,6 +4,7 @@ import { phoneTail } from '@clinic-crm/core/phones';
 import type { Removal } from '@clinic-crm/core/sync';
 import { foldText } from '@clinic-crm/core/text';
 
+import { numbersOf } from './leadNumbers';
 import { IN_LIST, type SqlWriter } from './sql';
 import { LEAD_FIELDS, type VisibleLead, type VisibleReminder } from './visibleRows';
 
@@ -46,12 +47,25 @@ export const putLeads = bulkWriter<VisibleLead>({
   },
 });
 
-export const putInteractions = bulkWriter<Interaction & { pendingKey?: string }>({
+type HistoryRow = Interaction & { pendingKey?: string };
+
+const putNumbered = bulkWriter<HistoryRow & { leadNumber?: number }>({
   table: 'interactions',
-  fields: ['id', 'clinicId', 'leadId', 'memberId', 'type', 'text', 'at', 'move', 'pendingKey'],
+  // prettier-ignore
+  fields: [
+    'leadNumber', 'id', 'clinicId', 'leadId', 'memberId', 'type', 'text', 'at', 'move', 'pendingKey',
+  ],
   // A pending entry never replaces the server's own.
   replaces: 'excluded.pendingKey IS NULL',
 });
+
+export async function putInteractions(tx: SqlWriter, rows: HistoryRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const leadIds = rows.map(({ leadId }) => leadId);
+  const numbers = await numbersOf(tx, leadIds);
+  const numbered = rows.map(row => ({ ...row, leadNumber: numbers[row.leadId] }));
+  await putNumbered(tx, numbered);
+}
 
 export const putReminders = bulkWriter<VisibleReminder>({
   table: 'reminders',
@@ -72,7 +86,7 @@ export const putRemovedLeads = bulkWriter<Removal>({
 
 export async function deleteRows(
   tx: SqlWriter,
-  table: 'leads' | 'interactions' | 'reminders' | 'covered' | 'outbox',
+  table: 'leads' | 'reminders' | 'covered' | 'outbox',
   column: 'id' | 'leadId',
   values: string[]
 ): Promise<void> {

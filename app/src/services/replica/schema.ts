@@ -32,11 +32,11 @@ export const SCHEMA = `
     phoneTail TEXT, waiting INTEGER, notes TEXT
   );
 
+  CREATE TABLE leadNumbers (number INTEGER PRIMARY KEY, leadId TEXT UNIQUE);
   CREATE TABLE interactions (
-    id TEXT PRIMARY KEY, clinicId TEXT, leadId TEXT, memberId TEXT, type TEXT, text TEXT, at TEXT,
-    move TEXT, pendingKey TEXT
+    leadNumber INTEGER, id TEXT, clinicId TEXT, leadId TEXT, memberId TEXT, type TEXT, text TEXT,
+    at TEXT, move TEXT, pendingKey TEXT, PRIMARY KEY (leadNumber, id)
   );
-  CREATE INDEX interactionsOfLead ON interactions (leadId);
   CREATE INDEX interactionsPending ON interactions (pendingKey) WHERE pendingKey IS NOT NULL;
 
   CREATE TABLE reminders (

@@ -53,7 +53,7 @@ export async function selectInteractions(
   params?: SqlValue[]
 ): Promise<VisibleInteraction[]> {
   const rows = await db.all<InteractionColumns>(
-    `SELECT interactions.* FROM interactions ${clause}`,
+    `SELECT id, clinicId, leadId, memberId, type, text, at, move, pendingKey FROM interactions ${clause}`,
     params
   );
   return rows.map(({ pendingKey, ...row }) => ({

@@ -2,6 +2,7 @@ import type { LeadCommand } from '@clinic-crm/core/leads';
 import { Refusal, refuseField } from '@clinic-crm/core/problems';
 import type { ErrorAnswer } from '@clinic-crm/core/sync';
 
+import { OF_LEADS } from '../replica/leadNumbers';
 import type { NewEntry, OutboxEntry, ReviewCause } from '../replica/outbox';
 import { readStoredRows, runEntry } from '../replica/overlay';
 import { rebuildLeads, type ReplicaWrite } from '../replica/replica';
@@ -49,7 +50,10 @@ export async function queueCommand(
 async function checkUndo(db: SqlReader, { command, opened }: NewEntry, lead: VisibleLead) {
   const isUndo = command.type === 'editLead' && command.changes.undoMove;
   if (!isUndo || !opened?.pending || opened.lastMoveId === lead.lastMoveId) return;
-  const [move] = await selectInteractions(db, 'WHERE id = ?', [opened.lastMoveId]);
+  const [move] = await selectInteractions(db, `WHERE ${OF_LEADS} AND id = ?`, [
+    JSON.stringify([lead.id]),
+    opened.lastMoveId,
+  ]);
   if (!move) throw refuseField('undoMove', 'nothing_to_undo');
 }
 
