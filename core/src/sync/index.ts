@@ -9,7 +9,10 @@ export interface Removal {
   into?: string;
 }
 
-interface FeedPage {
+/** In each list of a feed's page. */
+export const MAX_PAGE_ROWS = 5000;
+
+export interface FeedPage {
   removed: Removal[];
   /** Opaque; the next request's `since`. */
   cursor: string;

@@ -36,10 +36,8 @@ export const LOSES_WRITE_REPLIES: Network = async (request, deliver) => {
 
 export const inPagesOf =
   (limit: number): Network =>
-  (request, deliver) => {
-    const path = `${request.path}${request.path.includes('?') ? '&' : '?'}limit=${limit}`;
-    return deliver(request.method === 'GET' ? { ...request, path } : request);
-  };
+  (request, deliver) =>
+    deliver({ ...request, path: request.path.replace(/limit=\d+/, `limit=${limit}`) });
 
 /** Holds back the reply to the first request that matches, until `release` is called. */
 export function holdingReply(matches: (request: Parameters<Network>[0]) => boolean) {

@@ -1,5 +1,6 @@
 import { countField, stringField } from '@clinic-crm/core/schemas';
 import {
+  MAX_PAGE_ROWS,
   UNSENT_HEADER,
   type InteractionsPage,
   type LeadsPage,
@@ -25,7 +26,6 @@ import {
 
 import { INTERACTIONS_FEED, LEADS_FEED, pull } from './feeds';
 
-const MAX_PAGE_ROWS = 5000;
 const JSON_TYPE = 'application/json; charset=utf-8';
 
 const feedQuery = object({

@@ -1,12 +1,18 @@
-import { UNSENT_HEADER, type InteractionsPage, type LeadsPage } from '@clinic-crm/core/sync';
+import {
+  UNSENT_HEADER,
+  type FeedPage,
+  type InteractionsPage,
+  type LeadsPage,
+} from '@clinic-crm/core/sync';
 import { MINUTE_MS } from '@clinic-crm/core/time';
 
 import type { OutboxEntry, ReviewCause } from '../replica/outbox';
 import { startOver, storeHistoryPage, storeLeadsPage } from '../replica/pages';
 import type { Replica } from '../replica/replica';
 
+import { PageSize } from './pageSize';
 import { causeOf, setAside } from './queueing';
-import { feedPath, requestFor } from './requests';
+import { feedPath, requestFor, type Feed } from './requests';
 import type { SyncReply, SyncRequest, SyncTransport } from './transport';
 
 const ACCESS_LOSSES = ['unauthenticated', 'subscription_inactive', 'no_membership'] as const;
@@ -48,6 +54,7 @@ interface ExchangeParts {
 export class Exchange {
   /** Keys of the commands refused since the member was last told. */
   readonly refusedKeys: string[] = [];
+  private readonly pageSize = new PageSize();
   private nextPage?: Promise<Answer>;
   private savedSyncMs = 0;
   private failing = { key: '', times: 0, hasPulledSince: false };
@@ -105,10 +112,7 @@ export class Exchange {
   async pullHistory(): Promise<PageProgress | 'restored'> {
     const { replica } = this.parts;
     const page = await this.readFeed<InteractionsPage>(
-      this.ask({
-        method: 'GET',
-        path: feedPath('/interactions', replica.state.historyCursor),
-      })
+      this.askForPage('/interactions', replica.state.historyCursor)
     );
     if (!page) return 'restored';
     if (!this.changesNothing(page, replica.state.historyCursor)) {
@@ -133,8 +137,20 @@ export class Exchange {
 
   private askForLeads(cursor: string | null): Promise<Answer> {
     const { pending, review } = this.parts.replica.counts;
-    const headers = { [UNSENT_HEADER]: String(pending + review) };
-    return this.ask({ method: 'GET', path: feedPath('/leads', cursor), headers });
+    return this.askForPage('/leads', cursor, { [UNSENT_HEADER]: String(pending + review) });
+  }
+
+  private async askForPage(feed: Feed, cursor: string | null, headers?: SyncRequest['headers']) {
+    const { pageSize, parts } = this;
+    const askedAt = parts.deviceNow();
+    const path = feedPath(feed, cursor, pageSize.rows);
+    const reply = await this.ask({ method: 'GET', path, headers }).catch((error: unknown) => {
+      pageSize.noteLost();
+      throw error;
+    });
+    const isFull = reply.kind === 'accepted' && (reply.body as FeedPage).more;
+    if (isFull) pageSize.noteFull(parts.deviceNow() - askedAt);
+    return reply;
   }
 
   private async ask(request: SyncRequest): Promise<Answer> {

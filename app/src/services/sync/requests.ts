@@ -4,8 +4,10 @@ import type { OutboxEntry } from '../replica/outbox';
 
 import type { SyncRequest } from './transport';
 
-export const feedPath = (feed: '/leads' | '/interactions', cursor: string | null): string =>
-  cursor === null ? feed : `${feed}?since=${encodeURIComponent(cursor)}`;
+export type Feed = '/leads' | '/interactions';
+
+export const feedPath = (feed: Feed, cursor: string | null, limit: number): string =>
+  `${feed}?limit=${limit}${cursor === null ? '' : `&since=${encodeURIComponent(cursor)}`}`;
 
 /** The same entry always makes the same request. */
 export const requestFor = (entry: OutboxEntry): SyncRequest => ({
