@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   stretched: { flexGrow: 1 },
   narrowFigure: { fontSize: 22, lineHeight: 28 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, fontSize: 13 },
   detail: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, minHeight: 16 },
 });
