@@ -1,5 +1,6 @@
-import { execFile } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, existsSync, mkdtempSync, openSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -9,6 +10,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { spawnServer } from '../../bench/harness/serverProcess';
 import manifest from '../../package.json';
 import { apiClient } from '../../server/src/testing/apiClient';
+import { freePort } from '../../server/src/testing/postgres';
 
 const run = promisify(execFile);
 const folder = mkdtempSync(join(tmpdir(), 'clinic-crm-package-'));
@@ -68,4 +70,19 @@ test('a busy port and a bad setting are named', async () => {
     code: 1,
     stderr: expect.stringContaining('PORT must be a whole number'),
   });
+});
+
+test.runIf(existsSync('/dev/full'))('a log on a full disk does not stop the server', async () => {
+  const port = await freePort();
+  const server = spawn(command, ['serve'], {
+    env: { ...process.env, ...settings('unlogged'), PORT: String(port) },
+    stdio: ['ignore', openSync('/dev/full', 'w'), 'inherit'],
+  });
+  onTestFinished(() => void server.kill('SIGKILL'));
+  const health = async () => (await apiClient(`http://127.0.0.1:${port}`).get('/health')).status;
+  await expect.poll(health).toBe(200);
+  for (let request = 0; request < 20; request++) expect(await health()).toBe(200);
+
+  server.kill();
+  expect(await once(server, 'exit')).toEqual([0, null]);
 });

@@ -12,7 +12,13 @@ function describeError(error: unknown) {
   return { type: error.name, code: codeOf(error), frames };
 }
 
-export const createLog = (level: string, stream?: DestinationStream): Logger =>
+/**
+ * Drops the lines that cannot be written, and carries on once they can. On a full disk, pino's own
+ * stream throws and then hangs the process by retrying at exit.
+ */
+const standardOutput = (): DestinationStream => process.stdout.on('error', () => undefined);
+
+export const createLog = (level: string, stream = standardOutput()): Logger =>
   pino(
     {
       level,
