@@ -1,15 +1,14 @@
-import { timingSafeEqual } from 'node:crypto';
-
 import type { Instant, Membership } from '@clinic-crm/core/model';
 import { Refusal } from '@clinic-crm/core/problems';
 import { DEVICE_HEADER, KEY_HEADER } from '@clinic-crm/core/sync';
 import type { FastifyRequest } from 'fastify';
 
-import { findSession, hashToken, type Session } from '../accounts/sessions';
+import { findSession, type Session } from '../accounts/sessions';
 import type { Db } from '../db/schema';
 import type { Services, Unscoped } from '../services';
 
 import type { Access, Grants, MemberGrant } from './route';
+import { isSameSecret } from './secrets';
 
 const MAX_HEADER_LENGTH = 200;
 
@@ -40,10 +39,7 @@ export function requireMembership({ membership }: Session): Membership {
 }
 
 function requireOperator(token: string | undefined, operatorToken: string): void {
-  const digest = (text: string) => Buffer.from(hashToken(text));
-  if (!timingSafeEqual(digest(token ?? ''), digest(operatorToken))) {
-    throw new Refusal(401, 'unauthenticated');
-  }
+  if (!isSameSecret(token, operatorToken)) throw new Refusal(401, 'unauthenticated');
 }
 
 function memberGrant(request: FastifyRequest, session: Session, unscoped: Unscoped): MemberGrant {

@@ -3,11 +3,12 @@ import { readDelivery, whatsAppLinkSchema, type WhatsAppLink } from '@clinic-crm
 import type { FastifyRequest } from 'fastify';
 
 import { defineRoute, idParams, type RouteGroup } from '../http/route';
+import { isSameSecret } from '../http/secrets';
 import { objectShape, orNull, TEXT } from '../http/shapes';
 
 import { findLink, removeLink, saveLink, webhookPathOf, type StoredLink } from './links';
 import { storeMessages } from './receive';
-import { isSameSecret, SIGNATURE_HEADER, signatureOf } from './signature';
+import { SIGNATURE_HEADER, signatureOf } from './signature';
 
 const MAX_DELIVERY_BYTES = 3 * 1024 * 1024;
 
