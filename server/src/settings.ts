@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -30,7 +31,8 @@ export interface Settings {
 export class SettingError extends Error {}
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
-const PROXY_PATTERN = /^(loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:]+(\/\d+)?)$/i;
+const PROXY_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+const ADDRESS_BITS: Record<number, number> = { 4: 32, 6: 128 };
 const MIN_TOKEN_LENGTH = 8;
 
 function refuse(name: string, expected: string): never {
@@ -49,16 +51,38 @@ function origin(name: string, text: string): string {
     : refuse(name, 'an address with no path, such as https://crm.example.com');
 }
 
+function isAddressOrRange(text: string): boolean {
+  const [, address = '', prefix = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  return Number(prefix) <= (ADDRESS_BITS[isIP(address)] ?? 0);
+}
+
 function proxy(text: string): string {
-  return PROXY_PATTERN.test(text)
+  return PROXY_NAMES.includes(text) || isAddressOrRange(text)
     ? text
     : refuse('TRUST_PROXY', 'a list of addresses or ranges, such as loopback or 10.0.0.0/8');
 }
 
+/** A token with a space or an accent could never be sent as a bearer token. */
+function givenToken(text: string): string {
+  return text.length >= MIN_TOKEN_LENGTH && /^[!-~]+$/.test(text)
+    ? text
+    : refuse('OPERATOR_TOKEN', `at least ${MIN_TOKEN_LENGTH} ASCII characters, with no spaces`);
+}
+
+function webFolder(path: string | undefined): string {
+  // Beside the bundled command.
+  if (!path) return fileURLToPath(new URL('web', import.meta.url));
+  return existsSync(join(path, 'index.html'))
+    ? resolve(path)
+    : refuse('WEB_DIR', 'a folder that holds a build of the web app');
+}
+
+export const isPostgresUrl = (text: string): boolean => /^postgres(ql)?:\/\//.test(text);
+
 function databaseAddress(url: string | undefined, dataDir: string): DatabaseAddress {
   if (!url) return { kind: 'file', path: join(dataDir, 'clinic-crm.sqlite') };
   if (url === 'memory') return { kind: 'memory' };
-  return /^postgres(ql)?:\/\//.test(url)
+  return isPostgresUrl(url)
     ? { kind: 'postgres', url }
     : refuse('DATABASE_URL', 'a postgres:// address, "memory", or unset for SQLite');
 }
@@ -88,9 +112,6 @@ export function readSettings(given: Environment): Settings {
   const env: Environment = Object.fromEntries(Object.entries(given).filter(([, value]) => value));
   const { LOG_LEVEL = 'info', OPERATOR_TOKEN } = env;
   if (!LOG_LEVELS.includes(LOG_LEVEL)) refuse('LOG_LEVEL', `one of ${LOG_LEVELS.join(', ')}`);
-  if (OPERATOR_TOKEN && OPERATOR_TOKEN.length < MIN_TOKEN_LENGTH) {
-    refuse('OPERATOR_TOKEN', `at least ${MIN_TOKEN_LENGTH} characters long`);
-  }
   const dataDir = resolve(env.DATA_DIR ?? 'data');
   return {
     host: env.HOST ?? '127.0.0.1',
@@ -101,10 +122,9 @@ export function readSettings(given: Environment): Settings {
     corsOrigins: listIn(env.CORS_ORIGINS).map(each => origin('CORS_ORIGINS', each)),
     rateLimit: wholeNumber('RATE_LIMIT', env.RATE_LIMIT ?? '120000', 1, 1_000_000_000),
     logLevel: LOG_LEVEL,
-    // Beside the bundled command.
-    webDir: resolve(env.WEB_DIR ?? fileURLToPath(new URL('web', import.meta.url))),
+    webDir: webFolder(env.WEB_DIR),
     dataDir: privateFolder(dataDir),
-    operatorToken: OPERATOR_TOKEN ?? generatedToken(dataDir),
+    operatorToken: OPERATOR_TOKEN ? givenToken(OPERATOR_TOKEN) : generatedToken(dataDir),
     env,
   };
 }

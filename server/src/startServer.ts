@@ -16,6 +16,7 @@ import { Realtime } from './realtime/realtime';
 import { allRoutes } from './routeTable';
 import type { Services, Unscoped } from './services';
 import type { Settings } from './settings';
+import { checkEncoding, listeningFault, openingFault } from './startFaults';
 
 export interface ServerOptions {
   /** The clock, in milliseconds since 1970. */
@@ -52,7 +53,9 @@ export async function startServer(
 ): Promise<RunningServer> {
   const now = () => toInstant(clock());
   const log = createLog(settings.logLevel, logStream);
-  const connection = await openDatabase(settings);
+  const connection = await openDatabase(settings).catch((error: unknown) => {
+    throw openingFault(settings, error);
+  });
   const app = createHttpServer(settings, log);
   const realtime = new Realtime(app.server, connection, now, log);
   const unscoped = {
@@ -82,11 +85,16 @@ export async function startServer(
   }
 
   try {
+    await checkEncoding(connection);
     await reconcileErasures(unscoped, settings.dataDir);
     await services.scrub();
     const routes = allRoutes(services);
     await serveRoutes(app, routes, services, unscoped);
-    const url = await app.listen({ host: settings.host, port: settings.port });
+    const url = await app
+      .listen({ host: settings.host, port: settings.port })
+      .catch((error: unknown) => {
+        throw listeningFault(settings, error);
+      });
     const jobs = scheduleJobs(periodicJobs(services, unscoped, realtime), log);
     services.onClose(() => jobs.stop());
 

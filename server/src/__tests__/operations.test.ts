@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -6,9 +6,10 @@ import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { readSettings } from '../settings';
+import { startServer } from '../startServer';
 import { ENGINES } from '../testing/engines';
 import { addLead, pullLeads } from '../testing/leadCalls';
-import { startPostgres } from '../testing/postgres';
+import { freePort, startPostgres } from '../testing/postgres';
 import { connectDevice } from '../testing/socketClient';
 import { startPeer, startTestServer } from '../testing/testServer';
 
@@ -32,12 +33,38 @@ describe('settings', () => {
     ['PUBLIC_URL', 'https://example.com/crm'],
     ['DATABASE_URL', 'mysql://user:password@localhost/crm'],
     ['TRUST_PROXY', 'true'],
+    ['TRUST_PROXY', '10.0.0'],
+    ['TRUST_PROXY', '10.0.0.0/99'],
     ['CORS_ORIGINS', '*'],
     ['RATE_LIMIT', '0'],
     ['LOG_LEVEL', 'loud'],
     ['OPERATOR_TOKEN', 'abc'],
+    ['OPERATOR_TOKEN', 'senha da clínica'],
+    ['WEB_DIR', 'no-such-folder'],
   ])('name %s when it is %s', (name, value) => {
     expect(() => readSettings({ DATA_DIR: dataDir(), [name]: value })).toThrow(`${name} must be`);
+  });
+
+  test('name what keeps the server from starting', async () => {
+    const start = env =>
+      startServer(readSettings({ DATA_DIR: dataDir(), PORT: '0', LOG_LEVEL: 'silent', ...env }));
+    const closed = `127.0.0.1:${await freePort()}`;
+    await expect(start({ HOST: '192.0.2.1' })).rejects.toThrow('HOST');
+    await expect(start({ DATABASE_URL: `postgres://${closed}/crm` })).rejects.toThrow(
+      /DATABASE_URL.*ECONNREFUSED/
+    );
+    await expect(start({ DATABASE_URL: `postgres://crm:a#b@${closed}/crm` })).rejects.toThrow(
+      'DATABASE_URL'
+    );
+
+    const { dataDir: ruined } = readSettings({ DATA_DIR: dataDir() });
+    writeFileSync(join(ruined, 'clinic-crm.sqlite'), 'ruined'.repeat(1000));
+    await expect(start({ DATA_DIR: ruined })).rejects.toThrow(/clinic-crm.sqlite.*not a database/);
+  });
+
+  test('take proxies by name, address or range', async () => {
+    const server = await serverOn('memory', { TRUST_PROXY: 'loopback, 10.0.0.0/8 ::1 fd00::/64' });
+    expect(server.services.settings.trustedProxies).toHaveLength(4);
   });
 
   test('keep a generated token, and all else in the data folder, for its owner alone', async () => {
@@ -91,6 +118,14 @@ test('a full SQLite file gives a 507, keeps serving, and takes the same key once
 });
 
 for (const engine of ENGINES.filter(each => each === 'postgres')) {
+  test('a database that cannot hold every character is refused at the start', async () => {
+    const { db, env } = await serverOn(engine);
+    const url = new URL(`${env.DATABASE_URL}_latin`);
+    const name = sql.id(url.pathname.slice(1));
+    await sql`create database ${name} encoding 'WIN1252' template template0`.execute(db);
+    await expect(serverOn(engine, { DATABASE_URL: url.href })).rejects.toThrow('UTF8');
+  });
+
   test('two servers answer 503 while PostgreSQL is down, and recover unaided', async () => {
     const postgres = await startPostgres();
     onTestFinished(postgres.stop);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { openDatabase } from '../db/database';
 import type { Db } from '../db/schema';
-import { SettingError, type Settings } from '../settings';
+import { isPostgresUrl, SettingError, type Settings } from '../settings';
 
 import { checkUnused, connectToRead, storedDatabase, withConnection } from './databases';
 import { copyRows } from './rowCopy';
@@ -18,7 +18,7 @@ async function claimEmpty(db: Db): Promise<void> {
 
 /** Copies every row, sessions included, and returns their number. The source stays as it is. */
 export async function copyToPostgres(settings: Settings, url: string): Promise<number> {
-  if (!/^postgres(ql)?:\/\//.test(url)) {
+  if (!isPostgresUrl(url)) {
     throw new SettingError('The target must be a postgres:// address.');
   }
   const database = storedDatabase(settings);

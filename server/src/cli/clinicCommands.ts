@@ -8,6 +8,8 @@ import { Argument, Option, type Command } from 'commander';
 import { newToken } from '../accounts/sessions';
 import { readSettings } from '../settings';
 
+import { print } from './print';
+
 interface CallOptions {
   server?: string;
   language?: string;
@@ -21,8 +23,6 @@ interface NewClinicOptions extends CallOptions {
 }
 
 const TIMEOUT_MS = 15_000;
-
-const print = (line: string) => process.stdout.write(`${line}\n`);
 
 /** Goes through the running server, which alone can disconnect devices and reach a memory database. */
 async function callOperator<Answer>(

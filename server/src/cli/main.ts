@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 
 import manifest from '../../../package.json' with { type: 'json' };
+import { messageOf } from '../startFaults';
 
 import { addBackupCommands } from './backupCommands';
 import { addClinicCommands } from './clinicCommands';
@@ -20,7 +21,5 @@ addWhatsAppCommands(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  // A refused connection to a name with several addresses is an AggregateError with no message.
-  const [cause] = error instanceof AggregateError ? (error.errors as unknown[]) : [error];
-  program.error(`clinic-crm: ${cause instanceof Error ? cause.message : String(cause)}`);
+  program.error(`clinic-crm: ${messageOf(error)}`);
 }

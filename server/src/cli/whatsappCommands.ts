@@ -4,6 +4,8 @@ import { Option, type Command } from 'commander';
 
 import { postSigned, textDelivery } from '../whatsapp/testDelivery';
 
+import { print } from './print';
+
 interface TestMessageOptions {
   secret: string;
   from: string;
@@ -20,7 +22,7 @@ async function sendTestMessage(url: string, { secret, from, name, text }: TestMe
   });
   if (!response.ok)
     throw new Error(`The server answered ${response.status}: ${await response.text()}`);
-  process.stdout.write(`Delivered a message from ${phone}.\n`);
+  print(`Delivered a message from ${phone}.`);
 }
 
 export function addWhatsAppCommands(program: Command): void {

@@ -1,9 +1,10 @@
-import { Command } from 'commander';
 import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { membershipOf, PASSWORD } from '../../accounts/__tests__/support';
 import { startTestServer } from '../../testing/testServer';
 import { addClinicCommands } from '../clinicCommands';
+
+import { runCommand } from './support';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -13,17 +14,7 @@ beforeEach(() => {
 });
 afterEach(() => void vi.unstubAllEnvs());
 
-async function run(line) {
-  const program = new Command().exitOverride();
-  addClinicCommands(program);
-  const stdout = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
-  try {
-    await program.parseAsync(line.split(' '), { from: 'user' });
-    return stdout.mock.calls.join('');
-  } finally {
-    stdout.mockRestore();
-  }
-}
+const run = line => runCommand(addClinicCommands, line.split(' '));
 
 const CREATE = 'create-clinic --name Aurora --admin-name Marta --admin-email';
 
@@ -42,6 +33,6 @@ test('the operator creates a clinic, hands it over by a link, and switches it of
 test('a failure says what to put right', async () => {
   await expect(run(`${CREATE} marta`)).rejects.toThrow('admin.email: This is not a valid email');
   await expect(run('reset-password nobody@example.com')).rejects.toThrow('No account has');
-  vi.stubEnv('OPERATOR_TOKEN', 'another token');
+  vi.stubEnv('OPERATOR_TOKEN', 'another-token');
   await expect(run('list-clinics')).rejects.toThrow('refused the operator token');
 });

@@ -1,23 +1,18 @@
-import { Command } from 'commander';
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { startTestServer } from '../../testing/testServer';
 import { APP_SECRET, linkWhatsApp } from '../../whatsapp/__tests__/support';
 import { addWhatsAppCommands } from '../whatsappCommands';
+
+import { runCommand } from './support';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 
 test('whatsapp-test delivers a signed message, and says why when it cannot', async () => {
   const clinic = await linkWhatsApp(server, await server.addClinic());
-  const stdout = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
-  onTestFinished(() => stdout.mockRestore());
-  const run = (...options) => {
-    const program = new Command().exitOverride();
-    addWhatsAppCommands(program);
-    const line = ['whatsapp-test', server.url + clinic.webhookPath, ...options];
-    return program.parseAsync(line, { from: 'user' });
-  };
+  const run = (...options) =>
+    runCommand(addWhatsAppCommands, ['whatsapp-test', server.url + clinic.webhookPath, ...options]);
 
   await expect(run('--secret', 'wrong')).rejects.toThrow(/403.*app secret/);
   await expect(run('--secret', APP_SECRET, '--from', '91234-5678')).rejects.toThrow('area code');
