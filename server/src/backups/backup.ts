@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
 
-import { openDatabase } from '../db/database';
 import { SettingError, type Settings } from '../settings';
 
-import { connectToRead, storedDatabase, withConnection, withSqliteFile } from './databases';
+import { connectToRead, storedDatabase, withConnection, writeSqliteFile } from './databases';
 import { publish, withDraftFile } from './files';
 import { copyRows } from './rowCopy';
 
@@ -16,12 +15,8 @@ export async function backUp(settings: Settings, file: string): Promise<number> 
 
   return withDraftFile(folder, async path => {
     const count = await withConnection(connectToRead(storedDatabase(settings)), source =>
-      withConnection(openDatabase({ database: { kind: 'file', path } }), target =>
-        copyRows(source, target)
-      )
+      writeSqliteFile(path, target => copyRows(source, target))
     );
-    // Closing hides a failure to empty the journal into the file. This reports it.
-    withSqliteFile(path, draft => draft.pragma('journal_mode = DELETE'));
     publish(path, file);
     return count;
   });

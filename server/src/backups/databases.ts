@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 
 import type { Connection, DatabaseAddress } from '../db/connection';
-import { connect } from '../db/database';
+import { connect, openDatabase } from '../db/database';
 import { codeOf } from '../db/faults';
 import { SettingError, type Settings } from '../settings';
 
@@ -42,6 +42,17 @@ export function withSqliteFile<T>(path: string, work: (handle: Sqlite.Database) 
   } finally {
     handle.close();
   }
+}
+
+/** Migrates the file and runs `work`, then leaves it whole, with no journal beside it. */
+export async function writeSqliteFile<T>(
+  path: string,
+  work: (connection: Connection) => Promise<T>
+): Promise<T> {
+  const result = await withConnection(openDatabase({ database: { kind: 'file', path } }), work);
+  // Closing hides a failure to empty the journal into the file. This reports it.
+  withSqliteFile(path, file => file.pragma('journal_mode = DELETE'));
+  return result;
 }
 
 export const isDamage = (error: unknown): boolean =>

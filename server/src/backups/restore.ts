@@ -7,6 +7,7 @@ import type { Connection } from '../db/connection';
 import { connect, openDatabase } from '../db/database';
 import type { Db } from '../db/schema';
 import { reconcileErasures } from '../privacy/erasure';
+import type { Unscoped } from '../services';
 import { SettingError, type Settings } from '../settings';
 
 import {
@@ -15,8 +16,10 @@ import {
   storedDatabase,
   withConnection,
   withSqliteFile,
+  writeSqliteFile,
   type StoredAddress,
 } from './databases';
+import { everyMember, repeatDepartures, type MemberRow } from './departures';
 import { publish, withDraftFile } from './files';
 import { copyRows, TABLE_NAMES } from './rowCopy';
 
@@ -33,30 +36,48 @@ function isWholeBackup(path: string): boolean {
   }
 }
 
-const reconcile = (connection: Connection, dataDir: string) =>
-  reconcileErasures({ db: connection.db, storeOf: clinicStores(connection) }, dataDir);
+const unscoped = (connection: Connection): Unscoped => ({
+  db: connection.db,
+  storeOf: clinicStores(connection),
+});
 
-/** Puts into the ledger what only the outgoing database knows, such as another server's erasures. */
-async function rescueErasures(database: StoredAddress, dataDir: string): Promise<void> {
-  if (database.kind === 'file' && !existsSync(database.path)) return;
+/**
+ * Saves what only the outgoing database knows. Erasures, such as another server's, go into the
+ * ledger, and its members are returned.
+ */
+async function rescue(database: StoredAddress, dataDir: string): Promise<MemberRow[]> {
+  if (database.kind === 'file' && !existsSync(database.path)) return [];
   try {
-    await withConnection(openDatabase({ database }), outgoing => reconcile(outgoing, dataDir));
+    return await withConnection(openDatabase({ database }), async outgoing => {
+      await reconcileErasures(unscoped(outgoing), dataDir);
+      return everyMember(outgoing.db);
+    });
   } catch (error) {
     // Damage, or a newer release's schema, may be the very reason for this restore.
     const isUnreadable = isDamage(error) || error instanceof SettingError;
     if (!isUnreadable || database.kind !== 'file') throw error;
+    return [];
   }
 }
 
-async function makeFitToServe(path: string, dataDir: string): Promise<void> {
-  await withConnection(openDatabase({ database: { kind: 'file', path } }), async draft => {
-    await draft.db.deleteFrom('sessions').execute();
-    // A single-use link that was used after the backup would work a second time.
-    await draft.db.deleteFrom('tickets').execute();
-    await reconcile(draft, dataDir);
-    await draft.scrub();
-  });
-  withSqliteFile(path, draft => draft.pragma('journal_mode = DELETE'));
+async function makeFitToServe(draft: Connection, dataDir: string, latest: MemberRow[]) {
+  // A single-use link that was used or revoked after the backup would work again.
+  for (const table of ['sessions', 'tickets', 'invites'] as const) {
+    await draft.db.deleteFrom(table).execute();
+  }
+  const backup = unscoped(draft);
+  await reconcileErasures(backup, dataDir);
+  const lockedAdmins = await repeatDepartures(backup, latest);
+  await draft.scrub();
+  return lockedAdmins;
+}
+
+/** A killed server's own file can stand for a backup, and has its latest writes in the journal. */
+function copyPrivately(file: string, draft: string): void {
+  for (const suffix of ['', '-wal'].filter(each => existsSync(file + each))) {
+    copyFileSync(file + suffix, draft + suffix);
+    chmodSync(draft + suffix, 0o600);
+  }
 }
 
 const emptyTables = (db: Db) =>
@@ -74,24 +95,33 @@ async function replaceDatabase(database: StoredAddress, path: string): Promise<v
   );
 }
 
+interface Restored {
+  /** False when the outgoing database was missing, empty or unreadable. */
+  knowsDepartures: boolean;
+  /** The emails of former admins who are left with no password. */
+  lockedAdmins: string[];
+}
+
 /** Works on a copy of the backup, and replaces the database only as its last step. */
-export async function restore(settings: Settings, file: string): Promise<void> {
+export async function restore(settings: Settings, file: string): Promise<Restored> {
   const database = storedDatabase(settings);
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
     throw new SettingError(`There is no file ${file}.`);
   }
   await checkUnused(database);
 
-  await withDraftFile(settings.dataDir, async draft => {
-    copyFileSync(file, draft);
-    chmodSync(draft, 0o600);
+  return withDraftFile(settings.dataDir, async draft => {
+    copyPrivately(file, draft);
     if (!isWholeBackup(draft)) {
       throw new SettingError(`${file} is damaged, or is not a backup. Nothing was changed.`);
     }
-    await rescueErasures(database, settings.dataDir);
-    await makeFitToServe(draft, settings.dataDir);
+    const latest = await rescue(database, settings.dataDir);
+    const lockedAdmins = await writeSqliteFile(draft, connection =>
+      makeFitToServe(connection, settings.dataDir, latest)
+    );
     // A supervisor may have started the server in the meantime.
     await checkUnused(database);
     await replaceDatabase(database, draft);
+    return { knowsDepartures: latest.length > 0, lockedAdmins };
   });
 }

@@ -7,6 +7,25 @@ import { copyToPostgres } from '../backups/copy';
 import { restore } from '../backups/restore';
 import { readSettings } from '../settings';
 
+import { print } from './print';
+
+async function restoreFrom(file: string): Promise<void> {
+  const settings = readSettings(process.env);
+  const { knowsDepartures, lockedAdmins } = await restore(settings, resolve(file));
+  // Run from the wrong folder, a restore succeeds into a database that no server uses.
+  const target = settings.database.kind === 'file' ? settings.dataDir : 'PostgreSQL';
+  print(`Restored ${file} into ${target}. Everyone has to sign in again.`);
+  if (!knowsDepartures) {
+    print('The team is as it was in the backup. Deactivate again anyone who has left since.');
+  }
+  for (const email of lockedAdmins) {
+    print(
+      `${email} is no longer an admin, but the backup has no other, so that account is locked.\n` +
+        `Run "clinic-crm reset-password ${email}", and give the link to the present admin.`
+    );
+  }
+}
+
 export function addBackupCommands(program: Command): void {
   program
     .command('backup')
@@ -14,22 +33,19 @@ export function addBackupCommands(program: Command): void {
     .argument('<file>')
     .action(async (file: string) => {
       const rows = await backUp(readSettings(process.env), resolve(file));
-      process.stdout.write(`Wrote ${rows} rows to ${file}.\n`);
+      print(`Wrote ${rows} rows to ${file}.`);
     });
   program
     .command('restore')
     .description('replace the database with a backup, losing every write made since')
     .argument('<file>')
-    .action(async (file: string) => {
-      await restore(readSettings(process.env), resolve(file));
-      process.stdout.write(`Restored ${file}. Everyone has to sign in again.\n`);
-    });
+    .action(restoreFrom);
   program
     .command('copy')
     .description('copy the database into an empty PostgreSQL database')
     .argument('<postgres-url>')
     .action(async (url: string) => {
       const rows = await copyToPostgres(readSettings(process.env), url);
-      process.stdout.write(`Copied ${rows} rows. Set DATABASE_URL to that address and serve.\n`);
+      print(`Copied ${rows} rows. Set DATABASE_URL to that address and serve.`);
     });
 }

@@ -1,10 +1,19 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { Command } from 'commander';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { accept, invite, membershipOf, signIn } from '../../accounts/__tests__/support';
+import { runCommand } from '../../cli/__tests__/support';
 import { addBackupCommands } from '../../cli/backupCommands';
 import { importFile } from '../../imports/__tests__/support';
 import { ENGINES } from '../../testing/engines';
@@ -23,13 +32,14 @@ async function installation(engine) {
     rmSync(folder, { recursive: true });
   });
   Object.entries(server.env).forEach(([name, value]) => vi.stubEnv(name, value));
-  const { admin } = await server.addClinic();
+  const { admin, addMember } = await server.addClinic();
   const lead = await addLead(admin, { name: 'Zuleica Prado', notes: 'ação "\\ 🩺' });
   await admin.post(`/leads/${lead.id}/interactions`, { type: 'call', text: 'Zuleica called' });
   const file = join(folder, 'backup');
   return {
     server,
     admin,
+    addMember,
     lead,
     folder,
     file,
@@ -38,11 +48,11 @@ async function installation(engine) {
   };
 }
 
-async function run(...words) {
-  const program = new Command().exitOverride();
-  addBackupCommands(program);
-  const stdout = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
-  await program.parseAsync(words, { from: 'user' }).finally(() => stdout.mockRestore());
+const run = (...words) => runCommand(addBackupCommands, words);
+
+async function standingOf(server, person) {
+  const { body } = await signIn(server, person);
+  return body.token && membershipOf(server, body);
 }
 
 const MANY_LEADS = Array.from({ length: 2100 }, (_, n) => `Lead ${n},119${60_000_000 + n}`);
@@ -94,6 +104,45 @@ describe.each(ENGINES)('backups (%s)', engine => {
     });
   });
 
+  test('a restore gives no access back to those who have lost it since', async () => {
+    const { server, admin, addMember, file, liveRows } = await installation(engine);
+    const [gone, demoted] = [await addMember(), await addMember({ role: 'admin' })];
+    const [deleted, untouched] = [await addMember({ name: 'Deodoro' }), await addMember()];
+    const pending = await invite(admin);
+    await run('backup', file);
+
+    await admin.patch(`/members/${gone.memberId}`, { active: false });
+    await admin.patch(`/members/${demoted.memberId}`, { role: 'staff' });
+    await deleted.post('/auth/delete-account', { currentPassword: deleted.password });
+    expect((await accept(server, pending)).status).toBe(200);
+    await server.restart(() => run('restore', file));
+
+    expect(await standingOf(server, gone)).toBeNull();
+    expect(await standingOf(server, demoted)).toMatchObject({ active: true, role: 'staff' });
+    expect(await standingOf(server, untouched)).toMatchObject({ active: true });
+    expect(JSON.stringify(await liveRows())).not.toMatch(new RegExp(`Deodoro|${deleted.email}`));
+    expect((await accept(server, pending)).body.token).toBeUndefined();
+  });
+
+  test('a restore locks the only admin of a backup, if they have left since', async () => {
+    const { server, admin, addMember, file } = await installation(engine);
+    await run('backup', file);
+    const successor = await addMember({ role: 'admin' });
+    await successor.patch(`/members/${admin.memberId}`, { active: false });
+    await server.restart(async () => {
+      expect(await run('restore', file)).toContain(`reset-password ${admin.email}`);
+    });
+    expect(await standingOf(server, admin)).toBeUndefined();
+
+    const link = await server.operator.post('/operator/password-resets', { email: admin.email });
+    const password = 'a password of the successor';
+    await server.anonymous.post('/auth/reset-password', { code: link.body.code, password });
+    expect(await standingOf(server, { ...admin, password })).toMatchObject({
+      active: true,
+      role: 'admin',
+    });
+  });
+
   test('a running server, a bad file or a taken name is refused, and nothing changes', async () => {
     const { server, admin, file, liveRows } = await installation(engine);
     await run('backup', file);
@@ -124,6 +173,16 @@ test('a restore replaces a ruined SQLite file, which a backup refuses to copy', 
     await run('restore', file);
   });
   expect(await liveRows()).toEqual({ ...(await fileRows()), sessions: [] });
+});
+
+test("a restore from a killed server's own file takes its journal too", async () => {
+  const { server, admin, folder, liveRows } = await installation('sqlite');
+  await server.runJobs();
+  await addLead(admin);
+  const before = await liveRows();
+  cpSync(server.dataDir, folder, { recursive: true });
+  await server.restart(() => run('restore', join(folder, 'clinic-crm.sqlite')));
+  expect(await liveRows()).toEqual({ ...before, sessions: [] });
 });
 
 test.runIf(ENGINES.includes('postgres'))(
