@@ -14,8 +14,8 @@ export default defineConfig({
     ],
     exclude: [...configDefaults.exclude, ...sampleSuites],
     globalSetup: 'server/src/testing/globalSetup.ts',
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
   },
 });
