@@ -3,8 +3,8 @@ import { pipeline } from 'node:stream/promises';
 import { crc32, createDeflateRaw } from 'node:zlib';
 
 import JSZip from 'jszip';
-import CompressedObject from 'jszip/lib/compressedObject.js';
-import { DEFLATE } from 'jszip/lib/compressions.js';
+
+import { loneFileZip, type DeflatedFile } from './loneFileZip';
 
 export interface ArchiveEntry {
   path: string;
@@ -15,7 +15,7 @@ export interface ArchiveEntry {
 const COMPRESSION = { level: 2, chunkSize: 2 ** 17, writableHighWaterMark: 2 ** 20 };
 
 /** Node compresses on another thread, where JSZip's own code would double an export's time. */
-async function deflated({ content }: ArchiveEntry) {
+async function deflated({ path, content }: ArchiveEntry): Promise<DeflatedFile> {
   let size = 0;
   let checksum = 0;
   async function* measured() {
@@ -28,15 +28,13 @@ async function deflated({ content }: ArchiveEntry) {
   }
   const deflater = createDeflateRaw(COMPRESSION);
   const [chunks] = await Promise.all([deflater.toArray(), pipeline(measured, deflater)]);
-  const bytes = Buffer.concat(chunks as Buffer[]);
-  return new CompressedObject(bytes.length, size, checksum, DEFLATE, bytes);
+  return { path, size, checksum, chunks: chunks as Buffer[] };
 }
 
 export async function* zipArchive(entries: ArchiveEntry[]): AsyncIterable<Uint8Array> {
   const zip = new JSZip();
-  for (const entry of entries) {
-    zip.file(entry.path, await deflated(entry), { createFolders: false, binary: true });
-  }
+  // JSZip merges the archives that it loads, and does not compress their files again.
+  for (const entry of entries) await zip.loadAsync(loneFileZip(await deflated(entry)));
   // JSZip's stream is of the old kind, which cannot be iterated.
   const output = new PassThrough();
   zip
