@@ -2,7 +2,7 @@ import { fileTypeOf, PAPER, type Orientation } from '@clinic-crm/core/reports';
 import { MINUTE_MS } from '@clinic-crm/core/time';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printToFileAsync, type FilePrintResult } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -48,17 +48,22 @@ export function shareFile(name: string, content: string | Uint8Array<ArrayBuffer
 
 let lastPrint: Promise<unknown> = Promise.resolve();
 
+const removePrinted = ({ uri }: FilePrintResult) => remove(new File(uri));
+
 /** Overlapping calls hang on Android, so each waits for the one before. */
-function printInTurn(html: string, orientation: Orientation): Promise<File> {
-  const print = async () => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise<never>((_, reject) => {
-      timer = setTimeout(() => reject(new Error('Printing timed out')), PRINT_TIMEOUT_MS);
-    });
+function printInTurn(html: string, orientation: Orientation): Promise<FilePrintResult> {
+  const print = () => {
     // The layout has its own margins and page breaks, which Android's font scale would upset.
     const printed = printToFileAsync({ html, ...PAPER[orientation], textZoom: 100 });
-    const { uri } = await Promise.race([printed, timeout]).finally(() => clearTimeout(timer));
-    return new File(uri);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise<never>((_, reject) => {
+      timer = setTimeout(() => {
+        // A print cannot be stopped, so its file may still come.
+        printed.then(removePrinted).catch(() => undefined);
+        reject(new Error('Printing timed out'));
+      }, PRINT_TIMEOUT_MS);
+    });
+    return Promise.race([printed, timeout]).finally(() => clearTimeout(timer));
   };
   const turn = lastPrint.then(print, print);
   lastPrint = turn;
@@ -73,6 +78,9 @@ export async function sharePdf(
   signal?: AbortSignal
 ): Promise<void> {
   const printed = await printInTurn(html, orientation);
-  if (signal?.aborted) remove(printed);
-  else await share(name, file => printed.move(file));
+  try {
+    if (!signal?.aborted) await share(name, file => new File(printed.uri).move(file));
+  } finally {
+    removePrinted(printed);
+  }
 }

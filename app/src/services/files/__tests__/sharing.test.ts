@@ -82,6 +82,18 @@ test('prints one at a time, and gives up on a print that hangs', async () => {
   expect(shared).toMatchObject([{ name: 'b.pdf' }]);
 });
 
+test('removes a PDF that is finished after its print was given up', async () => {
+  let finish;
+  printToFileAsync.mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
+  const failed = expect(sharePdf('a.pdf', 'a', 'portrait')).rejects.toThrow('Printing timed out');
+  await jest.runAllTimersAsync();
+  await failed;
+
+  finish(printedFile('a'));
+  await jest.runAllTimersAsync();
+  expect(filesIn()).toEqual([]);
+});
+
 test('leaves nothing behind after a cancel or a failure', async () => {
   const cancel = new AbortController();
   const printing = sharePdf('a.pdf', 'a', 'portrait', cancel.signal);
@@ -91,5 +103,8 @@ test('leaves nothing behind after a cancel or a failure', async () => {
 
   shareAsync.mockRejectedValue(new Error('Another share is open'));
   await expect(shareFile('a.csv', 'a')).rejects.toThrow('Another share is open');
+
+  jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('The disk is full'));
+  await expect(sharePdf('b.pdf', 'b', 'portrait')).rejects.toThrow('The disk is full');
   expect(filesIn()).toEqual([]);
 });
