@@ -245,6 +245,25 @@ describe('text that looks like something else', async () => {
   });
 });
 
+test.each([
+  ['en', ';'],
+  ['pt-BR', ','],
+])(
+  'a CSV in %s runs nothing in a spreadsheet that splits at “%s”',
+  async (lang, separator) => {
+    const clinic = await server.addClinic();
+    const notes = 'a;=6*7000;b,=6*7000,c\n=6*7000\nd';
+    await addLead(clinic.admin, { notes, at: '2026-03-05T12:00:00Z' });
+    const files = {
+      'a.csv': await fileOf(clinic, 'leads', 'csv', { lang, columns: 'name,notes' }),
+    };
+    const splitting = `--infilter=CSV:${separator.charCodeAt(0)},34,76`;
+    const shown = await convertWithLibreOffice(files, 'csv', splitting);
+    expect(shown['a.csv'].toString().match(/42000|=6\*7000/g)).toEqual(Array(3).fill('=6*7000'));
+  },
+  120_000
+);
+
 test('the longest texts that the app allows are printed whole, and inside their pages', async () => {
   const wide = (length, start = '') => start.padEnd(length, 'W');
   const clinic = await server.addClinic({ name: wide(200), adminName: wide(200) });

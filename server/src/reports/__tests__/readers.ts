@@ -31,12 +31,12 @@ export const readPdf = (bytes, mode = '-layout') =>
   piped('pdftotext', [mode, '-', '-'], bytes).split('\f').slice(0, -1);
 
 /** Has LibreOffice open the files and save them in another form. Gives the results by name. */
-export async function convertWithLibreOffice(files, target) {
+export async function convertWithLibreOffice(files, target, ...options) {
   const folder = await mkdtemp(join(tmpdir(), 'clinic-crm-office-'));
   try {
     for (const [name, bytes] of Object.entries(files)) await writeFile(join(folder, name), bytes);
     const profile = `-env:UserInstallation=${pathToFileURL(join(folder, 'profile'))}`;
-    const args = [profile, '--headless', '--convert-to', target, '--outdir', 'out'];
+    const args = [profile, '--headless', ...options, '--convert-to', target, '--outdir', 'out'];
     await promisify(execFile)('soffice', [...args, ...Object.keys(files)], {
       cwd: folder,
       env: { ...process.env, LC_ALL: 'C.UTF-8' },
