@@ -16,13 +16,21 @@ import { generateLeads } from '../../../../bench/generator';
 import { addLead } from '../../testing/leadCalls';
 
 import { MARCH, NOW, openFileKit } from './fileKit';
-import { convertWithLibreOffice, readCsv, readPdf, readWithOpenpyxl, SHOWN_CELLS } from './readers';
+import {
+  convertWithLibreOffice,
+  paperOf,
+  readCsv,
+  readPdf,
+  readWithOpenpyxl,
+  SHOWN_CELLS,
+} from './readers';
 import { getReport, storeLeads } from './support';
 
 const { server, printer } = await openFileKit();
 
 const fileOf = async ({ admin }, report, format, more = {}) =>
   (await getReport(admin, { report, format, ...MARCH, ...more })).bytes;
+const A4 = { leads: [297, 210], interactions: [297, 210], summary: [210, 297] };
 const squeezed = text => text.replace(/\s+/g, ' ');
 
 async function busyClinic() {
@@ -81,6 +89,26 @@ describe('a month of a busy clinic', async () => {
       expect(page).toMatch(new RegExp(` ${index + 1} (of|de) ${pages.length}\\b`));
     }
   });
+
+  test.each(['leads', 'summary'])('the printed %s fits in a wider typeface', async report => {
+    const html = (await fileOf(clinic, report, 'html', { lang: 'pt-BR' })).toString();
+    const wider = '<style>body{font-family:"DejaVu Sans",Verdana}</style></head>';
+    const [firstPage] = await printer.print(html.replace('</head>', wider));
+    expect(firstPage).toContain('Clínica São João & Filhos');
+  });
+
+  test.each(Object.keys(A4))(
+    'the printed %s is A4, and each page gives its scope',
+    async report => {
+      const html = await fileOf(clinic, report, 'html', { source: 'whatsapp', imported: false });
+      for (const page of await printer.print(html.toString())) {
+        expect(squeezed(page)).toContain(
+          'Mar 2026 · Whole clinic · WhatsApp · Imported leads left out'
+        );
+      }
+      expect(paperOf(await printer.page.pdf({ preferCSSPageSize: true }))).toEqual(A4[report]);
+    }
+  );
 
   test('the leads that are listed are the ones that the summary counts', async () => {
     const rows = readCsv(await fileOf(clinic, 'leads', 'csv', { columns: 'converted' })).slice(1);
@@ -160,6 +188,7 @@ describe('a month of a busy clinic', async () => {
     for (const report of ['leads', 'interactions']) {
       const text = readPdf(pdfs[`${report}-pt-BR.pdf`], '-raw').join();
       expect(phonesIn(text)).toHaveLength(clinic.phones[report].length);
+      expect(paperOf(pdfs[`${report}-en.pdf`])).toEqual(A4[report]);
     }
     const pages = readPdf(pdfs['summary-en.pdf']).map(squeezed);
     expect(pages[0]).toContain(`Conversion rate ${formatRate(summary.conversionRate, 'en')}`);

@@ -30,6 +30,13 @@ export const readWithOpenpyxl = bytes => JSON.parse(piped(PYTHON, [WORKBOOK_SCRI
 export const readPdf = (bytes, mode = '-layout') =>
   piped('pdftotext', [mode, '-', '-'], bytes).split('\f').slice(0, -1);
 
+/** The first page's width and height, in whole millimetres. */
+export const paperOf = bytes =>
+  /Page size: +([\d.]+) x ([\d.]+)/
+    .exec(piped('pdfinfo', ['-'], bytes))
+    .slice(1)
+    .map(points => Math.round((points * 25.4) / 72));
+
 /** Has LibreOffice open the files and save them in another form. Gives the results by name. */
 export async function convertWithLibreOffice(files, target, ...options) {
   const folder = await mkdtemp(join(tmpdir(), 'clinic-crm-office-'));

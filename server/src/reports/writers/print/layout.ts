@@ -6,6 +6,7 @@ import { FILE_WORDS } from '../../model/words';
 import { escapeMarkup } from '../markup';
 
 import { CARD_PADDING } from './cards';
+import { DIGIT_WIDTH } from './lettering';
 import { addList } from './listPages';
 import { contentWidth, gap, MARGIN, Pages, paragraph, stack, type Block } from './pages';
 import { addSummary } from './summaryPages';
@@ -24,7 +25,7 @@ function styleSheet(orientation: Orientation): string {
 @page{size:A4 ${orientation};margin:0}
 *{margin:0;box-sizing:border-box;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 html{-webkit-text-size-adjust:none;text-size-adjust:none}
-body{width:${width}pt;font-family:Helvetica,Arial,'Liberation Sans',Roboto,sans-serif;color:${INK.text};font-variant-ligatures:none}
+body{width:${width}pt;font-family:Helvetica,Arial,'Liberation Sans',Roboto,sans-serif;font-size-adjust:ch-width ${DIGIT_WIDTH};color:${INK.text};font-variant-ligatures:none}
 p,h1,h2,th,td{white-space:nowrap}
 svg{display:block}
 .page{position:relative;height:${height - 3}pt;padding:${MARGIN - 5}pt ${MARGIN}pt 0}

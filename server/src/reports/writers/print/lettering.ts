@@ -18,6 +18,9 @@ const OTHER_WIDTH = 1300;
 /** Room for a device whose typeface runs wider. */
 const SLACK = { regular: 1.04, bold: 1.12 };
 
+/** In ems. The layout scales whichever typeface the device has until its digits are this wide. */
+export const DIGIT_WIDTH = 0.556;
+
 export interface Lettering {
   size: number;
   bold?: boolean;
