@@ -8,6 +8,7 @@ import {
 } from '@clinic-crm/core/accounts';
 import { Refusal, refuseField } from '@clinic-crm/core/problems';
 
+import { writeTeam } from '../clinics/teamWrites';
 import { defineRoute, idParams, type RouteGroup } from '../http/route';
 import { FLAG, listOf, objectShape, TEXT } from '../http/shapes';
 
@@ -43,11 +44,11 @@ export const inviteRoutes: RouteGroup = ({ now, publicUrl }) => [
     body: inviteBody,
     status: 201,
     answer: linkShape,
-    handle: async ({ store, caller, body }) =>
+    handle: async ({ body, ...grant }) =>
       linkTo(
         publicUrl(),
         'invite',
-        await store.write(tx => createInvite(tx, body, caller.memberId))
+        await writeTeam(grant, tx => createInvite(tx, body, grant.caller.memberId))
       ),
   }),
   defineRoute({

@@ -7,6 +7,7 @@ import { defineRoute, idParams, type RouteGroup } from '../http/route';
 import { listOf, memberShape, objectShape } from '../http/shapes';
 
 import { changeMember, memberRow } from './members';
+import { writeTeam } from './teamWrites';
 
 export const memberRoutes: RouteGroup = services => [
   defineRoute({
@@ -25,8 +26,10 @@ export const memberRoutes: RouteGroup = services => [
     params: idParams,
     body: memberChangesBody,
     answer: objectShape({ member: memberShape }),
-    handle: async ({ store, caller, params, body }) => {
-      const member = await store.write(tx => changeMember(tx, params.id, body, caller.memberId));
+    handle: async ({ params, body, ...grant }) => {
+      const member = await writeTeam(grant, tx =>
+        changeMember(tx, params.id, body, grant.caller.memberId)
+      );
       if (!member.active) services.sockets.cutMember(member.id);
       return { member };
     },
@@ -39,11 +42,15 @@ export const memberRoutes: RouteGroup = services => [
     params: idParams,
     status: 201,
     answer: linkShape,
-    handle: async ({ store, caller, params }) => {
-      const { accountId, active } = await memberRow(store, params.id);
-      if (accountId === null) throw new Refusal(409, 'account_gone');
-      if (!active) throw new Refusal(409, 'member_deactivated');
-      return createResetLink(store.accounts, services, { accountId, issuedBy: caller.memberId });
-    },
+    handle: ({ params, ...grant }) =>
+      writeTeam(grant, async tx => {
+        const { accountId, active } = await memberRow(tx, params.id);
+        if (accountId === null) throw new Refusal(409, 'account_gone');
+        if (!active) throw new Refusal(409, 'member_deactivated');
+        return createResetLink(tx.accounts, services, {
+          accountId,
+          issuedBy: grant.caller.memberId,
+        });
+      }),
   }),
 ];
