@@ -25,13 +25,18 @@ export async function endSessions(db: AccountsDb, accountId: string, keptId = ''
   return ended.map(({ id }) => id);
 }
 
-export async function dropResetLink(db: AccountsDb, accountId: string): Promise<void> {
-  await db.deleteFrom('tickets').where('slot', '=', accountId).execute();
+/** Ends the reset link made for an account, and those that it made for others. */
+export async function dropResetLinks(db: AccountsDb, accountId: string): Promise<void> {
+  await db
+    .deleteFrom('tickets')
+    .where('kind', '=', 'reset')
+    .where('facts', 'like', `%"${accountId}"%`)
+    .execute();
 }
 
 export async function setPassword(db: AccountsDb, { id, passwordHash }: Credentials) {
   await db.updateTable('accounts').set({ passwordHash }).where('id', '=', id).execute();
-  await dropResetLink(db, id);
+  await dropResetLinks(db, id);
 }
 
 export async function unlinkIdentities(db: AccountsDb, accountId: string): Promise<void> {

@@ -1,9 +1,7 @@
-import { isActiveAdmin } from '@clinic-crm/core/accounts';
 import type { Instant } from '@clinic-crm/core/model';
 
-import type { ClinicReader } from '../db/clinicStore';
-import type { AccountsDb } from '../db/schema';
-import type { Services, Unscoped } from '../services';
+import type { AccountsDb, Db } from '../db/schema';
+import type { Services } from '../services';
 
 import { findAccount, type Account } from './accountRows';
 import { resetAccess } from './credentials';
@@ -17,28 +15,14 @@ export async function createResetLink(db: AccountsDb, services: Services, reset:
   return linkTo(services.publicUrl(), 'reset', ticket);
 }
 
-/** An admin's link holds only while they are still the admin of an active member. */
-async function mayReset(clinic: ClinicReader, adminId: string, { memberId }: Account) {
-  const { members } = await clinic.directory();
-  return (
-    members.some(member => member.id === adminId && isActiveAdmin(member)) &&
-    members.some(({ id, active }) => id === memberId && active)
-  );
-}
-
 export async function redeemReset(
-  { db, storeOf }: Unscoped,
+  db: Db,
   { code, password }: { code: string; password: string },
   now: Instant
 ): Promise<Account> {
   const reset = await ticketsIn(db, now).read('reset', code);
   const account = reset && (await findAccount(db, 'id', reset.accountId));
-  if (!reset || !account) throw deadLink();
-  const { issuedBy } = reset;
-  const holds =
-    issuedBy === null ||
-    (account.clinicId !== null && (await mayReset(storeOf(account.clinicId), issuedBy, account)));
-  if (!holds) throw deadLink();
+  if (!account) throw deadLink();
 
   const changed = { ...account, passwordHash: await hashPassword(password) };
   await db.transaction().execute(async transaction => {

@@ -37,8 +37,8 @@ export const signInRoutes: RouteGroup = ({ now, sockets }) => [
     access: 'public',
     body: redeemLinkBody,
     answer: tokenShape,
-    handle: async ({ db, storeOf, request, body }) => {
-      const account = await redeemReset({ db, storeOf }, body, now());
+    handle: async ({ db, request, body }) => {
+      const account = await redeemReset(db, body, now());
       if (account.memberId) sockets.cutMember(account.memberId);
       return signInAs({ db, request, now: now() }, account, body.deviceName);
     },

@@ -9,7 +9,7 @@ import { hashToken, newToken } from './sessions';
 /** A ticket is a single-use code. Each kind stands for these facts. */
 interface Tickets {
   setup: true;
-  /** `issuedBy` is an admin's member id, or null for the operator. */
+  /** `issuedBy` is an admin's account id, or null for the operator. */
   reset: { accountId: string; issuedBy: string | null };
   /** A browser is at the provider. The code is the flow's `state`. */
   providerVisit: SocialStartInput & { nonce: string; pkceVerifier: string };

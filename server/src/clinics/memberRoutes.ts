@@ -49,7 +49,7 @@ export const memberRoutes: RouteGroup = services => [
         if (!active) throw new Refusal(409, 'member_deactivated');
         return createResetLink(tx.accounts, services, {
           accountId,
-          issuedBy: grant.caller.memberId,
+          issuedBy: grant.caller.accountId,
         });
       }),
   }),

@@ -2,7 +2,7 @@ import { isActiveAdmin, isLastAdmin, type MemberChanges } from '@clinic-crm/core
 import type { Member } from '@clinic-crm/core/model';
 import { Refusal, refuseField } from '@clinic-crm/core/problems';
 
-import { dropResetLink } from '../accounts/credentials';
+import { dropResetLinks } from '../accounts/credentials';
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
 import { toFlag } from '../db/columns';
 import { reassignOpenLeads } from '../leads/reassign';
@@ -25,7 +25,8 @@ export async function changeMember(
 ): Promise<Member> {
   const row = await memberRow(tx, id);
   const { members } = await tx.directory();
-  const member = { ...toMember(row), ...changes };
+  const before = toMember(row);
+  const member = { ...before, ...changes };
   if (isLastAdmin(members, id) && !isActiveAdmin(member)) throw new Refusal(409, 'last_admin');
   if (member.active && row.accountId === null) throw new Refusal(409, 'account_gone');
 
@@ -44,6 +45,7 @@ export async function changeMember(
   // Invites would otherwise let a former admin back in, or replace an active member's password.
   if (!isActiveAdmin(member)) await tx.delete('invites').where('invitedBy', '=', id).execute();
   if (member.active) await tx.delete('invites').where('email', '=', member.email).execute();
-  if (!member.active && row.accountId !== null) await dropResetLink(tx.accounts, row.accountId);
+  const lostStanding = !member.active || (isActiveAdmin(before) && !isActiveAdmin(member));
+  if (lostStanding && row.accountId !== null) await dropResetLinks(tx.accounts, row.accountId);
   return member;
 }

@@ -168,6 +168,36 @@ onEachEngine('invites and reset links', kit => {
     expect(outcome(await reset(link))).toEqual(DEAD_LINK);
   });
 
+  test('a reset link does not come back when its maker is an admin again', async () => {
+    const { admin, addMember } = await kit.server.addClinic();
+    const maker = await addMember({ role: 'admin' });
+    const { body: link } = await resetLink(maker, admin);
+    await deactivate(admin, maker);
+    await accept(kit.server, await invite(admin, maker.email, 'admin'));
+    expect(outcome(await reset(link))).toEqual(DEAD_LINK);
+  });
+
+  test('a reset link ends with its maker’s password, which may have been in other hands', async () => {
+    const { admin, addMember } = await kit.server.addClinic();
+    const [first, second] = [
+      await addMember({ role: 'admin' }),
+      await addMember({ role: 'admin' }),
+    ];
+    const { body: unrelated } = await resetLink(admin, await addMember());
+
+    const { body: beforeReset } = await resetLink(first, admin);
+    await reset((await resetLink(admin, first)).body);
+    expect(outcome(await reset(beforeReset))).toEqual(DEAD_LINK);
+
+    const { body: beforeChange } = await resetLink(second, admin);
+    await second.post('/auth/change-password', {
+      currentPassword: second.password,
+      password: PASSWORD,
+    });
+    expect(outcome(await reset(beforeChange))).toEqual(DEAD_LINK);
+    expect((await reset(unrelated)).status).toBe(200);
+  });
+
   test('a reset link expires after a day', async () => {
     const { admin, addMember } = await kit.server.addClinic();
     const { body: link } = await resetLink(admin, await addMember({ role: 'staff' }));
