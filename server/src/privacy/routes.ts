@@ -67,7 +67,12 @@ export const privacyRoutes: RouteGroup = services => [
     params: idParams,
     body: personSearchBody,
     answer: peopleShape,
-    handle: ({ storeOf, params, body }) => findPeople(storeOf(params.id), body.text, 'all'),
+    handle: async ({ storeOf, params, body }) => {
+      const store = storeOf(params.id);
+      // A mistyped clinic is a 404, since an empty list would say that nothing is held.
+      await store.head();
+      return findPeople(store, body.text, 'all');
+    },
   }),
   defineRoute({
     method: 'GET',

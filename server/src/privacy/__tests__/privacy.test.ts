@@ -127,6 +127,11 @@ onEachEngine('privacy', kit => {
     expect(await store.select('leads').select('id').where('id', '=', id).execute()).toEqual([]);
   });
 
+  test('does not tell the operator that a mistyped clinic holds nobody', async () => {
+    const path = `/operator/clinics/${derivedId('mistyped')}/leads/find`;
+    expect((await kit.server.operator.post(path, { text: 'ines' })).status).toBe(404);
+  });
+
   test('finds a deleted lead for an admin, and erases it at once', async () => {
     const { admin } = await kit.server.addClinic();
     const { id } = await addLead(admin, { name: 'Úrsula D’Ávila', phone: '11973737373' });
