@@ -37,8 +37,9 @@ export const notifier: Notifier = {
       name: translate('reminders.channel'),
       importance: Notifications.AndroidImportance.HIGH,
     });
-    if ((await notifier.permission()) === 'undecided')
-      await Notifications.requestPermissionsAsync();
+    // Not by `status`, which Android gives as denied before anyone has been asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
     return (await notifier.permission()) === 'granted' ? pushToken() : null;
   },
 
