@@ -10,7 +10,7 @@ import { useState } from 'react';
 
 import { useAction } from '@/hooks/forms/useAction';
 import { useServerForm } from '@/hooks/forms/useServerForm';
-import { useDirectory } from '@/hooks/sync';
+import { useDirectory, useIsOnline } from '@/hooks/sync';
 import { settingsCalls } from '@/services/accounts/settingsCalls';
 import { describeError, queryClient } from '@/services/api';
 import { session } from '@/services/session';
@@ -23,10 +23,12 @@ const reloadInvites = () => queryClient.invalidateQueries({ queryKey: INVITES })
 
 export function useTeam() {
   const { members } = useDirectory();
+  const isOnline = useIsOnline();
   // An invite that is accepted arrives as a new member.
   const { data, error } = useQuery({
     queryKey: [...INVITES, members.filter(({ active }) => active).length],
     queryFn: settingsCalls.invites,
+    enabled: isOnline,
   });
   const revoke = useAction((id: string) =>
     settingsCalls.revokeInvite(id).finally(() => void reloadInvites())
@@ -37,7 +39,7 @@ export function useTeam() {
     deactivated: sorted.filter(({ active }) => !active),
     invites: data?.invites ?? [],
     linksAreLocal: data?.linksAreLocal ?? false,
-    failure: revoke.failure ?? (error ? describeError(error) : undefined),
+    failure: revoke.failure ?? (error && isOnline ? describeError(error) : undefined),
     revoke,
     reloadInvites: () => {
       revoke.reset();

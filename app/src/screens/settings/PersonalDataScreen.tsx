@@ -19,9 +19,11 @@ import { useWords } from '@/i18n';
 
 export function PersonalDataScreen({ route, navigation }: ScreenProps<'PersonalData'>) {
   const { t } = useWords();
-  const { person, failure, retry, exportData, erase } = usePersonalData(route.params.leadId, () =>
-    navigation.goBack()
-  );
+  // A large clinic's erasure takes seconds, in which the admin may have gone back already.
+  const leave = () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const { person, failure, retry, exportData, erase } = usePersonalData(route.params.leadId, leave);
   const [erasing, setErasing] = useState(false);
   if (!person) {
     const whileUnread = failure ? (
@@ -31,7 +33,7 @@ export function PersonalDataScreen({ route, navigation }: ScreenProps<'PersonalD
     );
     return (
       <SettingsPage title={t('settings.privacy')}>
-        {person === null ? (
+        {person === null && !erase.busy && !erase.done ? (
           <StateMessage icon="person-outline" title={t('settings.nobodyFound')} />
         ) : (
           whileUnread
