@@ -74,6 +74,31 @@ test('a deactivated member is told to ask for an invite, and pastes one', async 
   await expect(heading(page, 'Funnel')).toBeVisible();
 });
 
+test('someone on no team can delete their account', async ({ page, clinic, server }) => {
+  const { memberId, email, password } = await clinic.addMember({ role: 'staff' });
+  await clinic.admin.patch(`/members/${memberId}`, { active: false });
+  await page.goto('/app/');
+  await submitSignInForm(page, { email, password });
+  await button(page, 'Retry').click();
+  await expect(page.getByText('You are not on a team yet.')).toBeVisible();
+
+  await button(page, 'Delete my account').click();
+  await field(page, 'Current password').fill(password);
+  await button(page, 'Delete').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  expect((await server.anonymous.post('/auth/login', { email, password })).status).toBe(401);
+});
+
+test('Access blocked signs out', async ({ page, clinic, server }) => {
+  await signIn(page, clinic.admin);
+  await server.operator.patch(`/operator/clinics/${clinic.clinicId}`, {
+    subscriptionStatus: 'inactive',
+  });
+  await expect(heading(page, 'Access blocked')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+});
+
 test('a reset link sets a new password, also on a device that is signed in', async ({
   page,
   clinic,
@@ -112,7 +137,8 @@ test('the set-up link creates the first clinic', async ({ page }) => {
   }
 });
 
-test('Google signs in after the password has linked it once', async ({ page }) => {
+/** Runs a server whose Google is an OpenID Connect server on loopback. */
+async function withGoogle(run) {
   const provider = new OAuth2Server();
   await provider.issuer.keys.generate('RS256');
   await provider.start(0, '127.0.0.1');
@@ -124,7 +150,14 @@ test('Google signs in after the password has linked it once', async ({ page }) =
   };
   const server = await startTestServer({ engine: 'memory', env: { WEB_DIR, ...google } });
   try {
-    const { admin } = await server.addClinic();
+    await run(server, (await server.addClinic()).admin);
+  } finally {
+    await Promise.all([server.close(), provider.stop()]);
+  }
+}
+
+test('Google signs in after the password has linked it once', ({ page }) =>
+  withGoogle(async (server, admin) => {
     await page.goto(`${server.services.publicUrl()}/app/`);
     await expect(page.getByRole('button', { name: /Continue with/ })).toHaveCount(1);
     await button(page, 'Continue with Google').click();
@@ -140,7 +173,21 @@ test('Google signs in after the password has linked it once', async ({ page }) =
     await page.getByRole('button', { name: 'Sign out' }).click();
     await button(page, 'Continue with Google').click();
     await expect(heading(page, 'Funnel')).toBeVisible();
-  } finally {
-    await Promise.all([server.close(), provider.stop()]);
-  }
-});
+  }));
+
+test('Google accepts an invite, and Profile then sets a first password', ({ page }) =>
+  withGoogle(async (server, admin) => {
+    const { url, email } = await invite(admin);
+    await page.goto(url);
+    await button(page, 'Continue with Google').click();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Profile' }).click();
+    await button(page, 'Change password').click();
+    await field(page, 'New password').fill(PASSWORD);
+    await expect(field(page, 'Current password')).toBeHidden();
+    await button(page.getByRole('dialog'), 'Save').click();
+
+    await expect(page.getByText('Password changed')).toBeVisible();
+    const signedIn = await server.anonymous.post('/auth/login', { email, password: PASSWORD });
+    expect(signedIn.status).toBe(200);
+  }));

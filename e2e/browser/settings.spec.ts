@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { button, field, heading } from '../support/controls';
 import { checkScreen, expect, signIn, submitSignInForm, test } from '../support/fixtures';
+import { typeNewLead } from '../support/leads';
 
 const row = (page, name) => page.getByRole('button', { name });
 const sheet = page => page.getByRole('dialog').last();
@@ -138,6 +139,37 @@ test('an admin changes a role, makes a reset link, deactivates and reactivates',
   await expect(heading(ritas, 'Funnel')).toBeVisible();
 });
 
+test('an admin can step down only once there is another', async ({ page, clinic }) => {
+  await signIn(page, clinic.admin, `settings/team/${clinic.admin.memberId}`);
+  await expect(page.getByText('You are this clinic’s only admin.')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+
+  await clinic.addMember({ role: 'admin' });
+  await page.getByRole('radio', { name: 'Staff' }).click();
+  await expect(row(page, 'Appearance')).toBeVisible();
+  await expect(row(page, 'Team')).toBeHidden();
+});
+
+test('offline, Team says so once, and lists the invites on reconnecting', async ({
+  page,
+  clinic,
+}) => {
+  await clinic.admin.post('/invites', {
+    name: 'Rita Souza',
+    email: 'rita@example.com',
+    role: 'staff',
+  });
+  await signIn(page, clinic.admin, 'settings');
+  await page.context().setOffline(true);
+  await row(page, 'Team').click();
+  await expect(page.getByText('You are offline.')).toBeVisible();
+  await checkScreen(page, 'team-offline');
+  await expect(page.getByText(/needs? a connection/)).toHaveCount(1);
+
+  await page.context().setOffline(false);
+  await expect(button(page, 'Cancel the invite to Rita Souza')).toBeVisible();
+});
+
 test('an admin adds, renames, archives and restores exams', async ({ page, clinic }) => {
   await signIn(page, clinic.admin, 'settings/exams');
   await expect(page.getByText('No exams yet')).toBeVisible();
@@ -204,6 +236,23 @@ test('offline, a setting says that it needs a connection and keeps the text', as
   await expect(button(page, 'Rename Mamografia')).toBeVisible();
 });
 
+test('offline, a merge waits for a connection', async ({ page, clinic }) => {
+  await clinic.admin.post('/leads', { name: 'Inês Araújo', phone: '31988887777' });
+  await signIn(page, clinic.admin, 'leads');
+  await expect(row(page, /Inês Araújo/)).toBeVisible();
+  await page.context().setOffline(true);
+  await typeNewLead(page, 'ines araujo', '31988887777');
+  await button(page, 'Save').click();
+  await button(page, 'Merge').click();
+  await expect(sheet(page)).toContainText('Merging needs a connection.');
+  await expect(sheet(page)).not.toContainText('They may be relatives');
+  await expect(button(page, 'Merge')).toBeDisabled();
+
+  await page.context().setOffline(false);
+  await button(page, 'Merge').click();
+  await expect(page.getByText('Leads merged')).toBeVisible();
+});
+
 test('Privacy exports one person’s data, then erases it', async ({ page, clinic }) => {
   const person = { name: 'Inês Araújo', phone: '31988887777', notes: 'Prefers mornings' };
   await clinic.admin.post('/leads', person);
@@ -244,6 +293,30 @@ test('Privacy finds a deleted lead, exports it and erases it', async ({ page, cl
   await expect(page.getByText('Try part of the name or phone.')).toBeVisible();
   await expect(page.getByText('Inês')).toHaveCount(0);
   expect((await clinic.admin.get(`/leads/${id}/personal-data`)).status).toBe(404);
+});
+
+test('a slow erasure neither says that nobody was found nor closes another screen', async ({
+  page,
+  clinic,
+}) => {
+  await clinic.admin.post('/leads', { name: 'Inês Araújo', phone: '31988887777' });
+  await signIn(page, clinic.admin, 'settings/privacy');
+  await row(page, /Inês Araújo/).click();
+  const request = new Promise(resolve => void page.route('**/erase', resolve));
+  await button(page, 'Erase personal data').click();
+  await button(page, 'Erase').click();
+  const held = await request;
+  const askedAgain = page.waitForResponse('**/person');
+  const response = await held.fetch();
+  await askedAgain;
+  await checkScreen(page, 'erasing');
+  await expect(heading(page, 'Nobody found')).toBeHidden();
+
+  await button(page, 'Back').click();
+  await held.fulfill({ response });
+  await expect(page.getByText('Personal data erased')).toBeVisible();
+  await checkScreen(page, 'erased');
+  await expect(page).toHaveURL(/settings\/privacy$/);
 });
 
 test('a save keeps what another admin changed meanwhile', async ({ page, clinic }) => {
