@@ -1,6 +1,7 @@
 import { LIMITS, type Lead } from '../model';
 import { formatPhone } from '../phones';
 import { Refusal, refuseField } from '../problems';
+import { foldText } from '../text';
 import { earlierOf, laterOf } from '../time';
 
 import { nextVersion, phoneColumns } from './leadRow';
@@ -44,9 +45,11 @@ export function mergeLeads(kept: LeadRows, absorbed: LeadRows, context: RuleCont
   return outcomeOf(nextVersion(merged, context), { reminders });
 }
 
-/** Both notes, and the other lead's phone when it would be lost. */
+/** Both notes, and who the other lead was when its name or phone would be lost. */
 function mergedNotes(lead: Lead, other: Lead): string {
   const losesPhone = lead.phone !== null && other.phone !== null && lead.phone !== other.phone;
-  const otherPhone = losesPhone ? `${other.name}: ${formatPhone(other.phone)}` : '';
-  return [...new Set([lead.notes, other.notes, otherPhone])].filter(Boolean).join('\n\n');
+  const losesName = foldText(lead.name) !== foldText(other.name);
+  const identity = losesName || losesPhone ? [other.name, formatPhone(other.phone)] : [];
+  const person = identity.filter(Boolean).join(': ');
+  return [...new Set([lead.notes, other.notes, person])].filter(Boolean).join('\n\n');
 }

@@ -115,6 +115,14 @@ test('an imported lead gets no follow-up, but a coming appointment is reminded o
   expect(reminders).toMatchObject([{ kind: 'appointment', dueAt: january(8, '10:00') }]);
 });
 
+test.each([
+  ['Pedro', 'Pedro: (11) 91234-5678'],
+  ['ÁNA', ''],
+])('merging %s into Ana, on one phone, leaves the notes %j', (name, notes) => {
+  const other = leadDesk({ name }, 'other');
+  expect(mergeLeads(leadDesk().rows, other.rows, context).lead.notes).toBe(notes);
+});
+
 test('a merge keeps the lead’s own stage, and both leads’ notes, exams, phones and reminders', () => {
   const kept = leadDesk({ notes: 'Mornings', examIds: ['mri'] });
   const other = leadDesk(
