@@ -20,7 +20,7 @@ export const formatTenths = (value: number, language: Language): string =>
 export const formatRate = (rate: number | null, language: Language): string =>
   rate === null ? NO_FIGURE : `${formatTenths(rate, language)}%`;
 
-export const DURATION_UNIT_MS = { s: 1000, min: MINUTE_MS, h: HOUR_MS, days: DAY_MS };
+const DURATION_UNIT_MS = { s: 1000, min: MINUTE_MS, h: HOUR_MS, days: DAY_MS };
 export type DurationUnit = keyof typeof DURATION_UNIT_MS;
 
 /** Whole seconds or minutes, or tenths of hours or, from two days on, of days. */
@@ -29,8 +29,14 @@ export function roundDuration(ms: number): { amount: number; unit: DurationUnit 
     const amount = Math.round(ms / DURATION_UNIT_MS[unit]);
     if (amount < 60) return { amount, unit };
   }
-  const unit = ms < 2 * DAY_MS ? 'h' : 'days';
-  return { amount: Number((ms / DURATION_UNIT_MS[unit]).toFixed(1)), unit };
+  const inTenths = (unit: DurationUnit) => Number((ms / DURATION_UNIT_MS[unit]).toFixed(1));
+  const unit = inTenths('h') < 48 ? 'h' : 'days';
+  return { amount: inTenths(unit), unit };
+}
+
+export function shownDurationMs(ms: number): number {
+  const { amount, unit } = roundDuration(ms);
+  return amount * DURATION_UNIT_MS[unit];
 }
 
 export const durationUnitName = (unit: DurationUnit, language: Language): string =>

@@ -1,6 +1,6 @@
 import type { Language } from '../model';
 
-import { formatCount, formatDuration, formatRate, formatTenths } from './formats';
+import { formatCount, formatDuration, formatRate, formatTenths, shownDurationMs } from './formats';
 import type { Segment } from './segments';
 import type { Headline, Summary } from './summaryTypes';
 import { DASHBOARD_WORDS } from './words';
@@ -48,6 +48,10 @@ const DURATION: Scale = {
   formatGap: (gap, _, language) => formatDuration(gap, language),
 };
 
+/** Rounded first, so that a change is the difference of the two figures beside it. */
+const shownMedian = ({ medianMs }: { medianMs: number | null }) =>
+  medianMs === null ? null : shownDurationMs(medianMs);
+
 /** The headline in words, each figure against the previous period. The conversion rate is first. */
 export function headlineFigures(
   summary: Summary,
@@ -94,19 +98,19 @@ export function headlineFigures(
     },
     {
       key: 'firstResponse',
-      ...compare(of => of.firstResponse.medianMs, DURATION, 'down'),
+      ...compare(of => shownMedian(of.firstResponse), DURATION, 'down'),
       detail: words.answered(firstResponse.count, firstResponse.of),
       segment: 'answered',
     },
     {
       key: 'timeToSchedule',
-      ...compare(of => of.timeToSchedule.medianMs, DURATION, 'down'),
+      ...compare(of => shownMedian(of.timeToSchedule), DURATION, 'down'),
       detail: words.leads(timeToSchedule.count),
       segment: 'timeToSchedule',
     },
     {
       key: 'timeToDone',
-      ...compare(of => of.timeToDone.medianMs, DURATION, 'down'),
+      ...compare(of => shownMedian(of.timeToDone), DURATION, 'down'),
       detail: words.leads(timeToDone.count),
       segment: 'timeToDone',
     },

@@ -61,7 +61,7 @@ test('each change says its size, its direction and whether that is good', () => 
     ...{ created, conversionRate, lost, doneInPeriod },
     firstResponse: { medianMs: minutes * MINUTE_MS, count: 1, of: 1 },
   });
-  const summary = { ...headline(210, 40, 3, 9, 18), previous: headline(189, 35.8, 0, 9, 25) };
+  const summary = { ...headline(210, 40, 3, 9, 18.4), previous: headline(189, 35.8, 0, 9, 24.6) };
   const changes = headlineFigures(summary, 'en').map(({ key, change }) => [key, change]);
   expect(Object.fromEntries(changes)).toEqual({
     conversionRate: { text: '+4.2 pts', direction: 'up', isGood: true },

@@ -1,4 +1,4 @@
-import { DURATION_UNIT_MS, roundDuration } from '@clinic-crm/core/dashboard';
+import { roundDuration, shownDurationMs } from '@clinic-crm/core/dashboard';
 import { DAY_MS, MINUTE_MS } from '@clinic-crm/core/time';
 
 import {
@@ -24,10 +24,7 @@ const inDays = (ms: number) => Math.ceil((ms / DAY_MS) * 1e9 - 0.01) / 1e9;
 export function spreadsheetNumber({ kind, value }: Figure): number {
   if (kind === 'count') return value;
   if (kind === 'rate') return Math.round(value * 10) / 1000;
-  if (kind === 'duration') {
-    const { amount, unit } = roundDuration(value);
-    return inDays(amount * DURATION_UNIT_MS[unit]);
-  }
+  if (kind === 'duration') return inDays(shownDurationMs(value));
   // Whole minutes, or a reader would round 23:59:59.999 into the next day.
   return inDays(Math.floor(value / MINUTE_MS) * MINUTE_MS + UNIX_EPOCH_SERIAL * DAY_MS);
 }
