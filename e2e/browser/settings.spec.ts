@@ -207,7 +207,7 @@ test('an admin edits the loss reasons, and the clinic’s name and zone', async 
 
   await button(page, 'Back').click();
   await row(page, 'Name and time zone').click();
-  await field(page, 'Clinic name').fill('Imagem Norte');
+  await field(page, 'Clinic name').fill('Imagem Norte ');
   await row(page, /^Time zone/).click();
   await page.getByRole('radio', { name: /Manaus/ }).click();
   await button(page, 'Save').click();
@@ -219,6 +219,9 @@ test('an admin edits the loss reasons, and the clinic’s name and zone', async 
       timeZone: 'America/Manaus',
       lossReasons: ['Cost', 'Too far'],
     });
+  await expect(button(page, 'Save')).toBeEnabled();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Loss reasons'), 'nothing is left unsaved').toBeVisible();
 });
 
 test('offline, a setting says that it needs a connection and keeps the text', async ({

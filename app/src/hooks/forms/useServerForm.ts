@@ -34,9 +34,11 @@ export function useServerForm<Schema extends AnyObjectSchema>(
     if (own.length === 0) form.setError('root', { message: describeError(error) });
   };
 
-  const sendOnce = form.handleSubmit(values =>
-    send(values).then(() => form.reset(values, { keepValues: true }), showFailure)
-  );
+  const sendOnce = form.handleSubmit(values => {
+    // The schema trims `values`, against which the fields would still count as changed.
+    const typed = form.getValues();
+    return send(values).then(() => form.reset(typed, { keepValues: true }), showFailure);
+  });
   return {
     control: form.control,
     /** Safe to call from the keyboard's return key, which no busy button guards. */
