@@ -5,7 +5,7 @@ import { FormSelect, FormText } from '@/components/common';
 import { BRAZIL_TIME_ZONES } from '@/constants/timeZones';
 import { useWords } from '@/i18n';
 
-interface FieldProps<Values extends FieldValues> {
+export interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: Path<Values>;
 }

@@ -1,4 +1,6 @@
-import { PasswordField } from '@/components/auth/accountFields';
+import type { FieldValues } from 'react-hook-form';
+
+import { PasswordField, type FieldProps } from '@/components/auth/accountFields';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { BottomSheet, ConfirmSheet } from '@/components/common';
 import { useAccountDeletion, useHasPassword, usePasswordChange } from '@/hooks/settings/useProfile';
@@ -8,9 +10,15 @@ interface AccountSheetProps {
   onClose: () => void;
 }
 
+/** An account that has only ever used Google or Apple has none to ask for. */
+function CurrentPassword<Values extends FieldValues>(field: FieldProps<Values>) {
+  const { t } = useWords();
+  if (!useHasPassword()) return null;
+  return <PasswordField variant="current" label={t('settings.currentPassword')} {...field} />;
+}
+
 export function PasswordSheet({ onClose }: AccountSheetProps) {
   const { t } = useWords();
-  const hasPassword = useHasPassword();
   const form = usePasswordChange(onClose);
   return (
     <BottomSheet
@@ -20,14 +28,7 @@ export function PasswordSheet({ onClose }: AccountSheetProps) {
       dirty={form.unsaved}
       onClose={onClose}
     >
-      {hasPassword && (
-        <PasswordField
-          control={form.control}
-          name="currentPassword"
-          variant="current"
-          label={t('settings.currentPassword')}
-        />
-      )}
+      <CurrentPassword control={form.control} name="currentPassword" />
       <PasswordField
         control={form.control}
         name="password"
@@ -42,7 +43,6 @@ export function PasswordSheet({ onClose }: AccountSheetProps) {
 
 export function DeleteAccountSheet({ onClose }: AccountSheetProps) {
   const { t } = useWords();
-  const hasPassword = useHasPassword();
   const form = useAccountDeletion();
   return (
     <ConfirmSheet
@@ -56,14 +56,7 @@ export function DeleteAccountSheet({ onClose }: AccountSheetProps) {
       onConfirm={form.submit}
       onClose={onClose}
     >
-      {hasPassword && (
-        <PasswordField
-          control={form.control}
-          name="currentPassword"
-          variant="current"
-          label={t('settings.currentPassword')}
-        />
-      )}
+      <CurrentPassword control={form.control} name="currentPassword" />
     </ConfirmSheet>
   );
 }
