@@ -8,6 +8,9 @@ import { acceptBodies } from './bodies';
 import { requestLanguage } from './errors';
 import type { Access, Grants, Route } from './route';
 
+/** A body may take minutes to arrive, in which its sender can lose their access. */
+const GRANT_LIFETIME_MS = 1000;
+
 function parsedInputs({ params, query, body, bodyKind = 'json' }: Route, request: FastifyRequest) {
   const isParsed = bodyKind === 'json' || bodyKind === 'form';
   const inputs: Record<string, unknown> = {};
@@ -32,9 +35,13 @@ function mountRoute(scope: FastifyInstance, route: Route, services: Services, un
       request.setDecorator('grant', await admit(request, route.access, services, unscoped));
     },
     handler: async (request, reply) => {
+      const grant =
+        reply.elapsedTime < GRANT_LIFETIME_MS
+          ? request.getDecorator<Grants[Access]>('grant')
+          : await admit(request, route.access, services, unscoped);
       reply.code(status).header('cache-control', 'no-store');
       return await route.handle({
-        ...request.getDecorator<Grants[Access]>('grant'),
+        ...grant,
         ...parsedInputs(route, request),
         language: requestLanguage(request),
         request,

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { HOUR_MS } from '@clinic-crm/core/time';
 import { describe, expect, test } from 'vitest';
@@ -38,6 +39,16 @@ const TEAM_CHANGES = {
 };
 
 onEachEngine('a request that is still arriving', kit => {
+  test('for any route is checked again once it has taken a second', async () => {
+    const { admin, addMember } = await kit.server.addClinic();
+    const leaver = await addMember();
+    const search = ['POST', '/leads/check-duplicate', { name: 'Ana', phone: '11912345678' }];
+    const finish = await beginSlowly(kit.server, leaver, search);
+    await admin.patch(`/members/${leaver.memberId}`, { active: false });
+    await pause(1000);
+    expect(await finish()).toBe(403);
+  });
+
   describe.each(Object.entries(TEAM_CHANGES))('for %s', (_, callFor) => {
     async function begin() {
       const { admin, addMember } = await kit.server.addClinic();
