@@ -159,6 +159,20 @@ onEachEngine('work in review', kit => {
     expect((await onServer()).leads).toMatchObject([{ phone: lead.phone, notes: 'Mine' }]);
   });
 
+  test('a lead that is saved as new gets both of two notes that were typed apart', async () => {
+    const { device, lead, admin, colleagueEdits, onServer } = await clinicWithDevice(kit.server);
+    await colleagueEdits({ source: 'google' });
+    await device.edit(lead.id, { notes: 'First' });
+    await device.sync();
+    await admin.delete(`/leads/${lead.id}`);
+    await device.edit(lead.id, { notes: 'Second' });
+    await device.sync();
+    await decideFirst(device, { kind: 'recreate' });
+    expect((await onServer()).leads).toMatchObject([{ notes: 'First' }]);
+    await applySuggested(device);
+    expect((await onServer()).leads).toMatchObject([{ notes: 'First\n\nSecond' }]);
+  });
+
   test('an archived exam and a deactivated owner cost none of the other fields', async () => {
     const { device, lead, admin, staff, clinic, onServer, causes } = await clinicWithDevice(
       kit.server

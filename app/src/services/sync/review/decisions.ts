@@ -110,18 +110,21 @@ async function resend(
   if (allowDuplicate && (command.type === 'createLead' || command.type === 'editLead')) {
     command = { ...command, allowDuplicate };
   }
-  if (command.type === 'editLead') await holdRetypedNotes(deciding, command.changes.notes);
+  await holdRetypedNotes(write, entry);
   command = withOwnReminder(command, entry, newId());
   await write.outbox.update({ ...entry, key, command, state: 'queued', cause: undefined });
   return command.leadId;
 }
 
+const notesIn = ({ command }: OutboxEntry) =>
+  command.type === 'editLead' ? command.changes.notes : undefined;
+
 /** Notes typed while these were off the screen would replace them, so they go to review. */
-async function holdRetypedNotes({ write: { outbox }, entry }: Deciding, notes?: string) {
-  if (notes === undefined) return;
-  let latest = notes;
+async function holdRetypedNotes({ outbox }: ReplicaWrite, entry: OutboxEntry) {
+  let latest = notesIn(entry);
+  if (latest === undefined) return;
   for (const later of await outbox.queuedAfter(entry)) {
-    const typed = later.command.type === 'editLead' ? later.command.changes.notes : undefined;
+    const typed = notesIn(later);
     if (typed === undefined) continue;
     if (later.opened?.notes === latest) latest = typed;
     else await outbox.update({ ...later, state: 'review', cause: { code: NOTES_RETYPED } });
@@ -213,9 +216,13 @@ async function recreate({ write, entry, directory, newId, now }: Deciding): Prom
       key: newId(),
       state: 'queued',
       command: withOwnReminder({ ...each.command, leadId }, each, newId()),
-      opened: newLead,
+      opened: newLead && { ...newLead, notes: each.opened?.notes ?? notes },
       at: each.command.type === 'logInteraction' ? each.at : now,
     });
   }
+  const firstNotes = (await write.outbox.showing([leadId])).find(
+    each => notesIn(each) !== undefined
+  );
+  if (firstNotes) await holdRetypedNotes(write, firstNotes);
   return leadId;
 }
