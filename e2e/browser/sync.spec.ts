@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { LIMITS } from '@clinic-crm/core/model';
+
 import { addLead } from '../../server/src/testing/leadCalls';
 import { cardIn, columnOf, countOf, dragToTray } from '../support/board';
-import { choose, field, press } from '../support/controls';
+import { button, choose, field, press } from '../support/controls';
 import { checkScreen, expect, signIn, test } from '../support/fixtures';
 import { leadsOnServer, typeNewLead } from '../support/leads';
 import { logNote, pendingMarks, statusLine, typeNotes } from '../support/sync';
@@ -236,6 +238,23 @@ test('refused work waits across a restart, and can still be saved', async ({
   await expect
     .poll(async () => (await clinic.admin.get('/interactions')).body.interactions)
     .toMatchObject([{ move: { lossReason: 'Too expensive' } }, { text: 'Wants a Saturday' }]);
+});
+
+test('two notes that are too long together can be trimmed', async ({ page, clinic }) => {
+  const lead = await addLead(clinic.admin);
+  await signIn(page, clinic.admin, `funnel/lead/${lead.id}`);
+  await typeNotes(page, 'Prefers mornings');
+  const notes = 'Long story. '.repeat(LIMITS.notes / 12).trim();
+  await clinic.admin.patch(`/leads/${lead.id}`, { version: 1, notes });
+  await press(page, 'Save');
+
+  const joined = field(page.getByRole('dialog'), 'Notes');
+  await expect(joined).toHaveValue(`${notes}\n\nPrefers mornings`);
+  await joined.fill('Long story. Prefers mornings');
+  await press(page, 'Apply');
+  await expect
+    .poll(() => leadsOnServer(clinic.admin))
+    .toMatchObject([{ notes: 'Long story. Prefers mornings' }]);
 });
 
 test('a note typed while its lead is deleted can become a new lead', async ({ page, clinic }) => {

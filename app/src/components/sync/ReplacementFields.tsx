@@ -1,11 +1,12 @@
 import type { Lead } from '@clinic-crm/core/model';
+import { describeProblem } from '@clinic-crm/core/problems';
 import type { LeadChanges } from '@clinic-crm/core/schemas';
 
-import { Banner, SelectField } from '@/components/common';
+import { Banner, SelectField, TextField } from '@/components/common';
 import { useDirectory } from '@/hooks/sync';
 import { useEntryWords } from '@/hooks/sync/useEntryWords';
 import { useWords } from '@/i18n';
-import { withdrawnIn, type Replacements } from '@/services/sync/review/repairs';
+import { faultyTextsIn, withdrawnIn, type Replacements } from '@/services/sync/review/repairs';
 
 interface ReplacementFieldsProps {
   values: LeadChanges;
@@ -14,17 +15,33 @@ interface ReplacementFieldsProps {
   onChange: (replacements: Replacements) => void;
 }
 
-/** Asks for an owner or a loss reason in place of one that the clinic has withdrawn. */
+/** Asks for what the values lack to be saved: a corrected text, another owner or loss reason. */
 export function ReplacementFields(props: ReplacementFieldsProps) {
   const { values, lead, replacements, onChange } = props;
-  const { t } = useWords();
+  const { t, language } = useWords();
   const directory = useDirectory();
-  const { valueWords } = useEntryWords();
+  const { fieldName, valueWords } = useEntryWords();
   const { owner, lossReason, examIds } = withdrawnIn(values, directory, lead);
   const members = directory.members.filter(({ active }) => active);
 
   return (
     <>
+      {faultyTextsIn(values).map(({ field }) => {
+        const value = replacements[field] ?? values[field];
+        const [fault] = faultyTextsIn({ [field]: value });
+        return (
+          <TextField
+            key={field}
+            label={fieldName(field)}
+            error={fault && describeProblem(fault.problem, language)}
+            inputMode={field === 'phone' ? 'tel' : 'text'}
+            multiline={field === 'notes'}
+            autoComplete="off"
+            value={value}
+            onChangeText={text => onChange({ ...replacements, [field]: text })}
+          />
+        );
+      })}
       {examIds.length > 0 && (
         <Banner
           tone="warning"

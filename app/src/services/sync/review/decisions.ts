@@ -1,7 +1,12 @@
 import { derivedId, type LeadCommand } from '@clinic-crm/core/leads';
 import type { Instant } from '@clinic-crm/core/model';
 import { Refusal } from '@clinic-crm/core/problems';
-import { leadChangesSchema, parseInput, type LeadChanges } from '@clinic-crm/core/schemas';
+import {
+  leadChangesSchema,
+  leadFieldsSchema,
+  parseInput,
+  type LeadChanges,
+} from '@clinic-crm/core/schemas';
 
 import type { ClinicDirectory } from '../../replica/copyState';
 import type { OutboxEntry } from '../../replica/outbox';
@@ -71,10 +76,9 @@ async function discard({ write: { outbox }, entry }: Deciding): Promise<null> {
 async function applyEdit(
   { write, entry, newId, now }: Deciding,
   target: VisibleLead,
-  changes: LeadChanges
+  chosen: LeadChanges
 ): Promise<string> {
-  // Two notes kept together can be too long.
-  parseInput(leadChangesSchema, changes);
+  const changes = parseInput(leadChangesSchema, chosen);
   await write.outbox.remove(entry);
   if (Object.keys(changes).length > 0) {
     const allowDuplicate = entry.command.type === 'editLead' && entry.command.allowDuplicate;
@@ -104,7 +108,8 @@ async function resend(
   const key = newId();
   let command: LeadCommand = { ...entry.command, leadId: leadId ?? entry.command.leadId };
   if (command.type === 'createLead') {
-    command = { ...command, fields: repaired(command.fields, directory, null, replacements) };
+    const fields = repaired(command.fields, directory, null, replacements);
+    command = { ...command, fields: parseInput(leadFieldsSchema, fields) };
     await followNewKey(deciding, key);
   }
   if (allowDuplicate && (command.type === 'createLead' || command.type === 'editLead')) {
