@@ -125,6 +125,21 @@ test('with the socket blocked, the 30 s poll still brings changes', async ({ pag
   }).toPass();
 });
 
+test('the time of the last sync ages on a screen that is left open', async ({
+  page,
+  context,
+  clinic,
+}) => {
+  await page.clock.install();
+  await signIn(page, clinic.admin, 'funnel/sync');
+  await context.setOffline(true);
+  await expect(page.getByText('The list of devices needs a connection.')).toBeVisible();
+  for (const hours of [1, 2]) {
+    await page.clock.fastForward('01:00:00');
+    await expect(page.getByText(`Last sync ${hours} h ago`)).toBeVisible();
+  }
+});
+
 test('the same patient entered offline joins the existing lead, notes and history too', async ({
   page,
   context,

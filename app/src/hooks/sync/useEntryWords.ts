@@ -12,6 +12,7 @@ import { intendedValues, type ComparedField } from '@/services/sync/review/compa
 import { NOTES_RETYPED, TYPED_FOR_DUPLICATE } from '@/services/sync/review/decisions';
 
 import { useNames } from '../leads/useNames';
+import { useThisMinute } from '../time/useToday';
 
 import { useSyncEngine } from './context';
 import { useDirectory } from './useDirectory';
@@ -44,6 +45,8 @@ export function useEntryWords() {
   const engine = useSyncEngine();
   const { clinic, me } = useDirectory();
   const { memberName, examName } = useNames();
+  // Keeps "just now" from staying on a screen that is left open.
+  useThisMinute();
   const moment = (at: Instant) => formatMoment(at, clinic.timeZone, language);
   const fieldName = (field: ComparedField) => t(FIELD_NAMES[field]);
 
