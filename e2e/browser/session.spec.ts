@@ -1,4 +1,5 @@
 import { checkScreen, expect, openTab, signIn, submitSignInForm, test } from '../support/fixtures';
+import { storeSession } from '../support/signIn';
 
 const signInButton = page => page.getByRole('button', { name: 'Sign in', exact: true });
 const storedToken = page =>
@@ -56,6 +57,23 @@ test('a revoked session clears the token and returns to Sign in', async ({
 
   await submitSignInForm(page, clinic.admin);
   await expect(page.getByRole('heading', { name: 'Funnel' })).toBeVisible();
+});
+
+test("a tab whose session ends leaves alone another tab's newer one", async ({
+  page,
+  context,
+  clinic,
+  server,
+}) => {
+  await signIn(page, clinic.admin);
+  const ended = await storedToken(page);
+  const second = await context.newPage();
+  await storeSession(second, server.url, await clinic.addMember());
+  const newer = await storedToken(second);
+
+  await server.as(ended).post('/auth/logout', {});
+  await expect(signInButton(page)).toBeVisible();
+  expect(await storedToken(page)).toBe(newer);
 });
 
 test('a lapsed subscription blocks an open app, across an offline restart, until Retry', async ({

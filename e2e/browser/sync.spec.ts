@@ -335,6 +335,23 @@ test('a second tab waits, and takes over when the first closes', async ({
   await expect(cardIn(second, 'Ana Teste')).toBeVisible();
 });
 
+test('a waiting tab is signed out with the first, even when the server never hears', async ({
+  page,
+  context,
+  clinic,
+}) => {
+  await signIn(page, clinic.admin, 'settings/profile');
+  const second = await context.newPage();
+  await second.goto('/app/');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+
+  await page.route('**/auth/logout', route => route.abort());
+  await page.getByRole('button', { name: /^Sign out/ }).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.close();
+  await expect(button(second, 'Sign in')).toBeVisible();
+});
+
 test.describe('in Portuguese on a small phone', () => {
   test.use({ locale: 'pt-BR', colorScheme: 'dark', viewport: { width: 320, height: 640 } });
 

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { Backdrop, StateMessage } from '@/components/common';
 import { useDeviceSync } from '@/hooks/sync/useDeviceSync';
 import { useWords } from '@/i18n';
+import { session } from '@/services/session';
 import type { AccessLoss } from '@/services/sync';
 import type { SyncAccount } from '@/services/sync/deviceSync';
 
@@ -28,6 +29,7 @@ export function SyncGate({
 }: SyncGateProps) {
   const { t } = useWords();
   const { opening, retry } = useDeviceSync(account, onAccessLost);
+  useEffect(() => (opening === 'otherTab' ? session.followOtherTab() : undefined), [opening]);
 
   if (opening === 'opening') return <Backdrop>{null}</Backdrop>;
   if (opening === 'otherTab') {

@@ -8,7 +8,13 @@ import { clearSharedFiles } from '@/services/files';
 
 import { readServerAddress } from './serverAddress';
 import { afterRefusal, statusOf, type SessionState } from './sessionState';
-import { loadSession, saveCredential, saveServerUrl, type Credential } from './storedSession';
+import {
+  loadSession,
+  replaceCredential,
+  saveServerUrl,
+  watchCredential,
+  type Credential,
+} from './storedSession';
 import { oweWipe, wipeIfOwed } from './wipe';
 
 const ignore = () => undefined;
@@ -79,6 +85,14 @@ class Session {
     await this.change(() => null, forget);
   };
 
+  /** For a tab that waits its turn, which must not take over as a member who has signed out. */
+  followOtherTab(): () => void {
+    return watchCredential(credential => {
+      this.credential = credential;
+      this.publish();
+    });
+  }
+
   /** Follows a 401, 402 or 403. */
   reportRefusal(code: string | undefined, token: string | null): void {
     this.amend(token, now => afterRefusal(now, code)).catch(ignore);
@@ -133,7 +147,7 @@ class Session {
       const { serverUrl } = this;
       await oweWipe(dropsOutbox ? { formerMember: { serverUrl, memberId } } : {});
     }
-    await saveCredential(next);
+    await replaceCredential(this.credential, next);
     if (memberLeft) {
       // The old member's screens close before the wipe, and the new one's open after it.
       this.credential = next && { ...next, membership: null };

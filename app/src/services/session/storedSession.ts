@@ -39,10 +39,19 @@ export async function loadSession(): Promise<StoredSession> {
 
 export const saveServerUrl = (url: string) => AsyncStorage.setItem(STORED.serverUrl, url);
 
-export const saveCredential = (credential: Credential | null) =>
+const saveCredential = (credential: Credential | null) =>
   credential
     ? vault.write(STORED.credential, JSON.stringify(credential))
     : vault.erase(STORED.credential);
+
+/** Another tab may have signed someone else in since, whose session is not this tab's to end. */
+export async function replaceCredential(own: Credential | null, next: Credential | null) {
+  const stored = await readCredential();
+  if (!own || !stored || stored.token === own.token) await saveCredential(next);
+}
+
+export const watchCredential = (onChange: (credential: Credential | null) => void) =>
+  vault.watch(STORED.credential, () => void readCredential().then(onChange));
 
 async function readCredential(): Promise<Credential | null> {
   try {
