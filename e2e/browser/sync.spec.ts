@@ -44,6 +44,14 @@ test('a move reaches a colleague at once, and each sees who has a lead open', as
   await expect(viewer).toHaveCount(0);
 });
 
+test('a colleague who is editing a lead has it open too', async ({ page, clinic, openDevice }) => {
+  const path = `funnel/lead/${(await addLead(clinic.admin)).id}`;
+  const other = await openDevice(await clinic.addMember({ name: 'Rafael Souza' }), { path });
+  await typeNotes(other, 'On the phone with her');
+  await signIn(page, clinic.admin, path);
+  await expect(page.getByText('Rafael Souza also has this lead open')).toBeVisible();
+});
+
 test("a colleague's change makes its card glow, and moves nothing in view", async ({
   page,
   clinic,

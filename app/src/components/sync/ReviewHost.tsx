@@ -3,6 +3,7 @@ import { DuplicateSheet } from '@/components/leads/DuplicateSheet';
 import { useStoreSelector } from '@/hooks/store';
 import { patientOf } from '@/hooks/sync/useEntryWords';
 import { useReview } from '@/hooks/sync/useReview';
+import { useAreReviewsPaused } from '@/hooks/sync/useReviewPause';
 import { useWords } from '@/i18n';
 
 import { ConflictSheet } from './ConflictSheet';
@@ -16,7 +17,9 @@ interface ReviewHostProps {
 /** Shows the right sheet for the command under review, over whichever screen is open. */
 export function ReviewHost({ onOpenLead }: ReviewHostProps) {
   const key = useStoreSelector(({ sync }) => sync.reviewing);
-  return key === null ? null : <OpenReview key={key} entryKey={key} onOpenLead={onOpenLead} />;
+  const isPaused = useAreReviewsPaused();
+  if (key === null || isPaused) return null;
+  return <OpenReview key={key} entryKey={key} onOpenLead={onOpenLead} />;
 }
 
 function OpenReview({ entryKey, onOpenLead }: ReviewHostProps & { entryKey: string }) {

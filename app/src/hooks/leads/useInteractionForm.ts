@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
 import { useAction } from '@/hooks/forms/useAction';
-import { useSyncEngine } from '@/hooks/sync';
+import { usePauseReviews, useSyncEngine } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
 
@@ -16,6 +16,7 @@ type Values = InferType<typeof schema>;
 export function useInteractionForm(lead: VisibleLead, onSaved: () => void) {
   const engine = useSyncEngine();
   const { t } = useWords();
+  usePauseReviews();
   const [openedAt] = useState(() => engine.now());
   const { control, handleSubmit, setError, formState } = useForm<Values>({
     resolver: yupResolver(schema),

@@ -8,7 +8,13 @@ import type { InferType } from 'yup';
 
 import { useAction } from '@/hooks/forms/useAction';
 import { useScreenNavigation } from '@/hooks/navigation';
-import { useDirectory, useOnLeadErased, useSyncEngine } from '@/hooks/sync';
+import {
+  useDirectory,
+  useLeadViewers,
+  useOnLeadErased,
+  usePauseReviews,
+  useSyncEngine,
+} from '@/hooks/sync';
 import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
 import { findDuplicates } from '@/services/replica/leadQueries';
@@ -82,12 +88,17 @@ export function useLeadForm(subject: LeadFormSubject) {
   const [leadId] = useState(() => edited?.id ?? engine.newId());
   const [duplicate, setDuplicate] = useState<{ values: Values; matches: VisibleLead[] }>();
   useOnLeadErased((edited ?? copied)?.id ?? leadId, () => leave());
+  usePauseReviews();
+  useLeadViewers(leadId);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(schemaFor(subject)),
     defaultValues: startingValues(subject, me.id),
   });
-  const [name, typedPhone] = useWatch({ control, name: ['name', 'phone'] });
+  const [name, typedPhone, ownerId, examIds] = useWatch({
+    control,
+    name: ['name', 'phone', 'ownerId', 'examIds'],
+  });
   const isKnown = (phone: string | null) => phone === (edited ?? copied)?.phone;
   const phone = readPhone(typedPhone ?? '').phone ?? null;
   const matches = useDuplicateWatch({ id: leadId, name, phone: isKnown(phone) ? null : phone });
@@ -139,11 +150,16 @@ export function useLeadForm(subject: LeadFormSubject) {
     },
   };
 
+  // One that is withdrawn after it was picked stays listed, or it could never be taken off.
+  const picked = [ownerId, examIds, edited?.ownerId, edited?.examIds].flat();
+  const isListed = ({ retired, value }: (typeof exams)[number]) =>
+    !retired || picked.includes(value);
+
   return {
     control,
     sources,
-    owners: members.filter(({ retired, value }) => !retired || value === edited?.ownerId),
-    exams: exams.filter(({ retired, value }) => !retired || edited?.examIds.includes(value)),
+    owners: members.filter(isListed),
+    exams: exams.filter(isListed),
     matches: isLeaving ? [] : matches,
     duplicateSheet: isLeaving ? undefined : duplicateSheet,
     hasUnsavedChanges: formState.isDirty && !isLeaving,

@@ -4,3 +4,4 @@ export { useDirectory } from './useDirectory';
 export { useIsOnline } from './useIsOnline';
 export { useLeadViewers } from './useLeadViewers';
 export { useReplicaQuery } from './useReplicaQuery';
+export { usePauseReviews } from './useReviewPause';
