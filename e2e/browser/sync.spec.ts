@@ -117,6 +117,24 @@ test.describe('with the service worker', () => {
     });
     expect(cached.filter(path => !/^\/app\/.+\.\w+$/.test(path))).toEqual([]);
   });
+
+  test('search and history work from an offline start', async ({ page, context, clinic }) => {
+    const { id } = await addLead(clinic.admin, { name: 'Ana Teste' });
+    await addLead(clinic.admin, { name: 'Bruno Lima' });
+    await clinic.admin.post(`/leads/${id}/interactions`, { type: 'note', text: 'Will ring back' });
+    await signIn(page, clinic.admin);
+    await expect(statusLine(page)).toContainText('Up to date');
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await context.setOffline(true);
+    await page.goto('/app/leads');
+
+    const other = page.getByRole('button', { name: 'Bruno Lima' });
+    await expect(other).toBeVisible();
+    await page.getByPlaceholder(/^Search/).fill('ana');
+    await expect(other).toHaveCount(0);
+    await page.getByRole('button', { name: 'Ana Teste' }).click();
+    await expect(page.getByText('Will ring back')).toBeVisible();
+  });
 });
 
 test('with the socket blocked, the 30 s poll still brings changes', async ({ page, clinic }) => {

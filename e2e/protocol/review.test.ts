@@ -125,6 +125,11 @@ onEachEngine('work in review', kit => {
     expect(await leadOnServer()).toMatchObject({ name: 'Ana Teste', notes: 'First notes' });
   });
 
+  test('the list of devices counts work in review, and what waits for it, as unsent', async () => {
+    const { staff } = await enterTwice(kit.server);
+    expect((await staff.get('/devices')).body.devices).toMatchObject([{ unsent: 4 }]);
+  });
+
   test('discarding a duplicate drops what waited for it', async () => {
     const { device, expectInStep } = await enterTwice(kit.server);
     await decideFirst(device, { kind: 'discard' });
