@@ -1,8 +1,9 @@
 import { addLead } from '../../server/src/testing/leadCalls';
 import { cardIn } from '../support/board';
 import { field, press } from '../support/controls';
-import { expect, signIn, test } from '../support/fixtures';
+import { checkScreen, expect, signIn, submitSignInForm, test } from '../support/fixtures';
 import { leadsOnServer, typeNewLead } from '../support/leads';
+import { statusLine, typeNotes } from '../support/sync';
 
 const historyOnServer = async ({ admin }) => (await admin.get('/interactions')).body.interactions;
 
@@ -45,4 +46,63 @@ test('a review waits for the note that is being typed', async ({ page, context, 
   await expect
     .poll(() => historyOnServer(clinic))
     .toMatchObject([{ leadId: existing.id, text: 'Will ring back on Saturday' }]);
+});
+
+async function openOnlyReview(page) {
+  await page.getByRole('tablist', { includeHidden: true }).waitFor({ state: 'attached' });
+  await page.goto('/app/');
+  await expect(statusLine(page)).toContainText('1 needs review');
+  await statusLine(page).click();
+  await press(page, 'Review');
+  return page.getByRole('dialog');
+}
+
+async function signOutUnderForm(page, { admin }) {
+  const { devices } = (await admin.get('/devices')).body;
+  await admin.delete(`/devices/${devices.find(({ current }) => !current).id}`);
+  await submitSignInForm(page, admin);
+  return openOnlyReview(page);
+}
+
+test('an edit that is being typed when the session ends waits in review', async ({
+  page,
+  clinic,
+}) => {
+  await signIn(page, clinic.admin, `funnel/lead/${(await addLead(clinic.admin)).id}`);
+  await typeNotes(page, 'Half a sentence');
+  const sheet = await signOutUnderForm(page, clinic);
+  expect(await leadsOnServer(clinic.admin)).toMatchObject([{ notes: '' }]);
+  await expect(sheet.getByRole('checkbox')).toHaveCount(1);
+  await press(sheet, 'Apply');
+  await expect
+    .poll(() => leadsOnServer(clinic.admin))
+    .toMatchObject([{ notes: 'Half a sentence' }]);
+});
+
+test('so does a new lead, whose phone can be finished there', async ({ page, clinic }) => {
+  await signIn(page, clinic.admin);
+  await typeNewLead(page, 'Ana Teste', '+55 11 912');
+  await field(page, 'Notes').fill('Half a sentence');
+  const sheet = await signOutUnderForm(page, clinic);
+  await expect(sheet).toContainText('Phone: +55 11 912');
+  await checkScreen(page, 'review-unsaved');
+  await field(sheet, 'Phone').fill('11 91234-5678');
+  await press(sheet, 'Save');
+  await expect
+    .poll(() => leadsOnServer(clinic.admin))
+    .toMatchObject([{ name: 'Ana Teste', phone: '+5511912345678', notes: 'Half a sentence' }]);
+});
+
+test('so does an interaction, when the subscription lapses', async ({ page, clinic, server }) => {
+  const setSubscription = subscriptionStatus =>
+    server.operator.patch(`/operator/clinics/${clinic.clinicId}`, { subscriptionStatus });
+  await signIn(page, clinic.admin, `funnel/lead/${(await addLead(clinic.admin)).id}`);
+  await press(page, 'Log interaction');
+  await field(page, 'What happened').fill('Half a sentence');
+  await setSubscription('inactive');
+  await page.getByRole('heading', { name: 'Access blocked' }).waitFor();
+  await setSubscription('active');
+  await press(page, 'Retry');
+  await press(await openOnlyReview(page), 'Save');
+  await expect.poll(() => historyOnServer(clinic)).toMatchObject([{ text: 'Half a sentence' }]);
 });

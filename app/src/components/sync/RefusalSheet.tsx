@@ -5,6 +5,7 @@ import { patientOf, useEntryWords } from '@/hooks/sync/useEntryWords';
 import type { Review } from '@/hooks/sync/useReview';
 import { useWords } from '@/i18n';
 import { onlyRemoves } from '@/services/sync/queueing';
+import { LEFT_UNSAVED } from '@/services/sync/review/decisions';
 import type { Replacements } from '@/services/sync/review/repairs';
 import type { ReviewCase } from '@/services/sync/review/reviewCase';
 
@@ -35,8 +36,9 @@ export function RefusalSheet({ reviewCase, review }: RefusalSheetProps) {
     }
     // Deleting one lead must never become deleting the one that absorbed it.
     if (command.type === 'deleteLead' && mergedInto) return undefined;
+    const save = cause?.code === LEFT_UNSAVED ? 'common.save' : 'sync.saveAgain';
     return {
-      label: t(mergedInto ? 'sync.saveThere' : 'sync.saveAgain'),
+      label: t(mergedInto ? 'sync.saveThere' : save),
       decision: { kind: 'resend', leadId: mergedInto?.id, replacements },
     } as const;
   }

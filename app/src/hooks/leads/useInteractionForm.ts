@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
 import { useAction } from '@/hooks/forms/useAction';
-import { usePauseReviews, useSyncEngine } from '@/hooks/sync';
+import { useKeepUnsaved, usePauseReviews, useSyncEngine } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
 
@@ -18,10 +18,15 @@ export function useInteractionForm(lead: VisibleLead, onSaved: () => void) {
   const { t } = useWords();
   usePauseReviews();
   const [openedAt] = useState(() => engine.now());
-  const { control, handleSubmit, setError, formState } = useForm<Values>({
+  const { control, getValues, handleSubmit, setError, formState } = useForm<Values>({
     resolver: yupResolver(schema),
     defaultValues: { type: 'call', text: '', at: openedAt },
   });
+
+  const hasText = formState.dirtyFields.text === true;
+
+  const commandFor = (fields: Omit<Values, 'at'>) =>
+    ({ type: 'logInteraction', leadId: lead.id, interactionId: engine.newId(), fields }) as const;
 
   const save = async ({ at, ...fields }: Values) => {
     if (fields.type === 'note' && fields.text === '') {
@@ -34,21 +39,22 @@ export function useInteractionForm(lead: VisibleLead, onSaved: () => void) {
       setError('at', { type: 'worded', message: t('leads.timeInFuture') });
       return;
     }
-    const interactionId = engine.newId();
-    await engine.submit(
-      { type: 'logInteraction', leadId: lead.id, interactionId, fields },
-      { at: backdated, opened: lead }
-    );
+    await engine.submit(commandFor(fields), { at: backdated, opened: lead });
     onSaved();
   };
 
   const { busy, failure, run } = useAction(save);
 
+  useKeepUnsaved(() => {
+    const { at, ...fields } = getValues();
+    return hasText && !busy ? { command: commandFor(fields), opened: lead, at } : null;
+  });
+
   return {
     control,
     busy,
     failure,
-    hasText: formState.dirtyFields.text === true,
+    hasText,
     save: handleSubmit(run),
   };
 }

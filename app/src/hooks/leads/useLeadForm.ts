@@ -1,3 +1,4 @@
+import type { LeadCommand } from '@clinic-crm/core/leads';
 import type { Lead } from '@clinic-crm/core/model';
 import { formatPhone, readPhone } from '@clinic-crm/core/phones';
 import { leadFieldsSchema, parseInput, phoneField } from '@clinic-crm/core/schemas';
@@ -10,6 +11,7 @@ import { useAction } from '@/hooks/forms/useAction';
 import { useScreenNavigation } from '@/hooks/navigation';
 import {
   useDirectory,
+  useKeepUnsaved,
   useLeadViewers,
   useOnLeadErased,
   usePauseReviews,
@@ -18,6 +20,7 @@ import {
 import { useWords } from '@/i18n';
 import type { VisibleLead } from '@/services/replica';
 import { findDuplicates } from '@/services/replica/leadQueries';
+import { changedFields } from '@/services/sync/changedFields';
 import { haptics } from '@/utils/haptics';
 import { showToast } from '@/utils/toast';
 
@@ -91,7 +94,7 @@ export function useLeadForm(subject: LeadFormSubject) {
   usePauseReviews();
   useLeadViewers(leadId);
 
-  const { control, handleSubmit, formState } = useForm({
+  const { control, getValues, handleSubmit, formState } = useForm({
     resolver: yupResolver(schemaFor(subject)),
     defaultValues: startingValues(subject, me.id),
   });
@@ -130,6 +133,16 @@ export function useLeadForm(subject: LeadFormSubject) {
   const saving = useAction(saveUnlessDuplicate);
   const savingAnyway = useAction((values: Values) => storeAndLeave(values, true));
 
+  const hasUnsavedChanges = formState.isDirty && !isLeaving;
+  useKeepUnsaved(() => {
+    if (!hasUnsavedChanges || saving.busy || savingAnyway.busy) return null;
+    const typed = schemaFor(subject).cast(getValues(), { assert: false });
+    const command: LeadCommand = edited
+      ? { type: 'editLead', leadId, changes: changedFields(edited, typed) }
+      : { type: 'createLead', leadId, fields: { ...typed, phone: typed.phone ?? '' } };
+    return { command, opened: edited ?? null };
+  });
+
   const duplicateSheet = duplicate && {
     name: duplicate.values.name,
     matches: duplicate.matches,
@@ -162,7 +175,7 @@ export function useLeadForm(subject: LeadFormSubject) {
     exams: exams.filter(isListed),
     matches: isLeaving ? [] : matches,
     duplicateSheet: isLeaving ? undefined : duplicateSheet,
-    hasUnsavedChanges: formState.isDirty && !isLeaving,
+    hasUnsavedChanges,
     busy: saving.busy || isLeaving,
     failure: saving.failure,
     save: handleSubmit(saving.run),

@@ -1,5 +1,5 @@
 import type { Instant, Lead } from '@clinic-crm/core/model';
-import { formatPhone } from '@clinic-crm/core/phones';
+import { formatPhone, readPhone } from '@clinic-crm/core/phones';
 import { describeProblem, isProblemCode } from '@clinic-crm/core/problems';
 import type { LeadChanges } from '@clinic-crm/core/schemas';
 import { DAY_MS, formatMoment, HOUR_MS, MINUTE_MS } from '@clinic-crm/core/time';
@@ -9,7 +9,7 @@ import type { OutboxEntry } from '@/services/replica';
 import { PLAIN_FIELDS } from '@/services/sync/changedFields';
 import { SERVER_FAILED } from '@/services/sync/exchange';
 import { intendedValues, type ComparedField } from '@/services/sync/review/comparison';
-import { NOTES_RETYPED, TYPED_FOR_DUPLICATE } from '@/services/sync/review/decisions';
+import { LEFT_UNSAVED, NOTES_RETYPED, TYPED_FOR_DUPLICATE } from '@/services/sync/review/decisions';
 
 import { useNames } from '../leads/useNames';
 import { useThisMinute } from '../time/useToday';
@@ -32,6 +32,7 @@ const REWORDED_CAUSES = [
   SERVER_FAILED,
   TYPED_FOR_DUPLICATE,
   NOTES_RETYPED,
+  LEFT_UNSAVED,
   'lead_not_found',
   'member_unavailable',
 ] as const;
@@ -64,7 +65,7 @@ export function useEntryWords() {
     const detail = scheduledAt ? moment(scheduledAt) : lossReason;
     const words = [
       name,
-      phone && formatPhone(phone),
+      phone && (readPhone(phone).problem ? phone : formatPhone(phone)),
       source && terms.source[source],
       examIds?.map(id => examName(id) || t('sync.removedExam')).join(' + '),
       memberName(ownerId),

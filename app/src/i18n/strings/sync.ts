@@ -77,6 +77,10 @@ export const syncStrings = {
     'You typed these notes while earlier ones were waiting for review.',
     'Você digitou estas observações enquanto outras aguardavam revisão.',
   ],
+  cause_left_unsaved: [
+    'You were still typing this when your access was interrupted.',
+    'Você ainda estava digitando isto quando seu acesso foi interrompido.',
+  ],
   cause_typed_for_duplicate: [
     'Entered for a patient who was already registered.',
     'Digitado para um paciente que já estava cadastrado.',

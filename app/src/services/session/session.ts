@@ -26,10 +26,17 @@ class Session {
   private credential: Credential | null = null;
   private changes: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<(state: SessionState) => void>();
+  private readonly closers = new Set<() => Promise<void>>();
 
   subscribe(listener: (state: SessionState) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  /** `work` is awaited before a member's screens close, whatever closes them. */
+  beforeScreensClose(work: () => Promise<void>): () => void {
+    this.closers.add(work);
+    return () => this.closers.delete(work);
   }
 
   /** Opens on what the device remembers, without waiting for the network. */
@@ -143,6 +150,7 @@ class Session {
     // With a token left, it is the membership that ended, and nobody can send its outbox.
     const dropsOutbox = forget || next !== null;
 
+    if (statusOf(next) !== 'ready') await Promise.allSettled([...this.closers].map(work => work()));
     if (memberLeft) {
       const { serverUrl } = this;
       await oweWipe(dropsOutbox ? { formerMember: { serverUrl, memberId } } : {});

@@ -5,7 +5,7 @@ import { earlierOf, toInstant } from '@clinic-crm/core/time';
 
 import type { ClinicDirectory } from '../replica/copyState';
 import type { ReplicaDatabase } from '../replica/database';
-import type { OutboxCounts, OutboxReader } from '../replica/outbox';
+import type { NewEntry, OutboxCounts, OutboxReader } from '../replica/outbox';
 import { Replica, type CopyOwner, type ReplicaChange } from '../replica/replica';
 import type { SqlReader } from '../replica/sql';
 import { findLead, type VisibleLead } from '../replica/visibleRows';
@@ -14,7 +14,7 @@ import { changedFields, isSameValue } from './changedFields';
 import { Emitter } from './emitter';
 import { Exchange, type AccessLoss, type Setback } from './exchange';
 import { queueCommand } from './queueing';
-import { decide, type Decision } from './review/decisions';
+import { decide, LEFT_UNSAVED, type Decision } from './review/decisions';
 import { SyncLoop, type LoadProgress, type SyncClock } from './syncLoop';
 import type { SyncTransport } from './transport';
 
@@ -34,6 +34,8 @@ export interface SyncStanding extends Omit<OutboxCounts, 'accepted'> {
   progress: LoadProgress | null;
   lastSyncAt: Instant | null;
 }
+
+export type UnsavedWork = Pick<NewEntry, 'command' | 'opened'> & { at?: Instant };
 
 interface EngineEvents {
   change: ReplicaChange;
@@ -119,6 +121,14 @@ export class SyncEngine extends Emitter<EngineEvents> {
     if (Object.keys(changes).length === 0) return this.read(db => findLead(db, opened.id));
     const command = { type: 'editLead', leadId: opened.id, changes, allowDuplicate } as const;
     return this.queue(command, opened, this.now());
+  }
+
+  /** Keeps a form that is closed under its member. It may be half typed, so it is not sent. */
+  keepUnsaved({ at, ...work }: UnsavedWork): Promise<void> {
+    const entry = { ...work, key: this.newId(), at: earlierOf(at ?? null, this.now()) };
+    return this.replica.write(({ outbox }) =>
+      outbox.add({ ...entry, state: 'review', cause: { code: LEFT_UNSAVED } })
+    );
   }
 
   /** Settles a command in review. One that is already settled, or erased, is left alone. */

@@ -23,6 +23,8 @@ export const TYPED_FOR_DUPLICATE = 'typed_for_duplicate';
 
 export const NOTES_RETYPED = 'notes_retyped';
 
+export const LEFT_UNSAVED = 'left_unsaved';
+
 export type Decision =
   | { kind: 'discard' }
   /** `target` is the lead as the review sheet showed it. */
