@@ -1,5 +1,5 @@
 import { addLead } from '../../server/src/testing/leadCalls';
-import { cardIn } from '../support/board';
+import { cardIn, dragToTray, liftCard } from '../support/board';
 import { field, press } from '../support/controls';
 import { checkScreen, expect, signIn, submitSignInForm, test } from '../support/fixtures';
 import { leadsOnServer, typeNewLead } from '../support/leads';
@@ -46,6 +46,35 @@ test('a review waits for the note that is being typed', async ({ page, context, 
   await expect
     .poll(() => historyOnServer(clinic))
     .toMatchObject([{ leadId: existing.id, text: 'Will ring back on Saturday' }]);
+});
+
+test('a review waits for the card that is being dragged', async ({ page, context, clinic }) => {
+  const lead = await addLead(clinic.admin, { name: 'Ana Teste' });
+  await addLead(clinic.admin, { name: 'Bruno Lima' });
+  await signIn(page, clinic.admin);
+  await context.setOffline(true);
+  await dragToTray(page, cardIn(page, 'Ana Teste'), 'Done');
+  await clinic.admin.patch(`/leads/${lead.id}`, { version: 1, stage: 'negotiating' });
+  const finger = await liftCard(page, cardIn(page, 'Bruno Lima'));
+
+  const pulled = page.waitForResponse(/\/interactions/);
+  await context.setOffline(false);
+  await pulled;
+  await finger.moveBy(0, 40);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await finger.lift();
+  await expect(page.getByRole('dialog', { name: 'Updated by another member' })).toBeVisible();
+});
+
+test("the browser's Back asks before it drops a half-typed note", async ({ page, clinic }) => {
+  await addLead(clinic.admin, { name: 'Ana Teste' });
+  await signIn(page, clinic.admin);
+  await cardIn(page, 'Ana Teste').click();
+  await press(page, 'Log interaction');
+  await field(page, 'What happened').fill('Half a sentence');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(field(page, 'What happened')).toHaveValue('Half a sentence');
 });
 
 async function openOnlyReview(page) {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Dot } from '@/components/common';
 import type { DragController } from '@/hooks/funnel/dragController';
 import { useDrag } from '@/hooks/funnel/useDrag';
+import { usePauseReviews } from '@/hooks/sync';
 import { useWords } from '@/i18n';
 import { radius, space, themedStyles, useIsWide, usePalette } from '@/theme';
 
@@ -18,6 +19,7 @@ export function StageTray({ drag }: { drag: DragController }) {
   const tray = useRef<View>(null);
   const slots = useRef(new Map<Stage, View | null>());
   useLayoutEffect(() => drag.measureTray(tray.current, slots.current), [drag]);
+  usePauseReviews();
 
   return (
     <View ref={tray} role="group" aria-label={t('funnel.dropOnStage')} style={styles.tray}>

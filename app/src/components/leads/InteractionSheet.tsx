@@ -7,6 +7,7 @@ import {
   FormChips,
   FormMoment,
   FormText,
+  LeaveGuard,
 } from '@/components/common';
 import { useInteractionForm } from '@/hooks/leads/useInteractionForm';
 import { useDirectory } from '@/hooks/sync';
@@ -41,6 +42,7 @@ export function InteractionSheet({ lead, onClose }: { lead: VisibleLead; onClose
       <FormChips control={control} name="type" label={t('leads.type')} options={types} />
       <FormText control={control} name="text" label={t('leads.whatHappened')} multiline />
       <FormMoment control={control} name="at" label={t('leads.when')} timeZone={timeZone} />
+      <LeaveGuard when={hasText} />
     </BottomSheet>
   );
 }
