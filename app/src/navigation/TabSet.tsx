@@ -24,6 +24,9 @@ const Stack = createStackNavigator();
 
 const badgeFor = (count: number) => (count > 99 ? '99+' : count || undefined);
 
+/** A notification's lead opens over the one in view, which may hold a half-typed note. */
+const leadShown = ({ params }: { params?: { leadId?: string } }) => params?.leadId;
+
 function TabStack({ tab }: { tab: Tab }) {
   const { role } = useMembership();
   return (
@@ -32,7 +35,12 @@ function TabStack({ tab }: { tab: Tab }) {
         {tab.screens
           .filter(({ adminOnly }) => !adminOnly || role === 'admin')
           .map(({ name, screen }) => (
-            <Stack.Screen key={name} name={name} component={screen} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screen}
+              getId={name === 'LeadDetail' ? leadShown : undefined}
+            />
           ))}
       </Stack.Navigator>
     </CrashBoundary>

@@ -35,6 +35,7 @@ export function InteractionSheet({ lead, onClose }: { lead: VisibleLead; onClose
     <BottomSheet
       visible
       title={t('leads.logInteraction')}
+      message={lead.name}
       dirty={hasText}
       footer={footer}
       onClose={onClose}

@@ -27,6 +27,7 @@ jest.mock('@/services/replica/expoSqlite', () => ({
 }));
 
 const lead = aLead();
+const otherLead = aLead({ name: 'Bruno Lima', phone: '+5521998765432' });
 const reminder = aReminder(lead, new Date(Date.now() - 1000).toISOString());
 const membership = {
   clinicId: CLINIC.id,
@@ -49,7 +50,7 @@ function serveClinic({ url }) {
     clinic: CLINIC,
     members: [ADMIN],
     exams: [],
-    leads: [lead],
+    leads: [lead, otherLead],
     reminders: [reminder],
     interactions: [],
   };
@@ -94,6 +95,19 @@ test('a tap on a notification opens its lead', async () => {
   act(() => phone.tap(reminder.id));
   fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
   expect(await screen.findByText('Ana Teste')).toBeOnTheScreen();
+});
+
+test('a tap on a notification keeps the note being typed on another lead', async () => {
+  await startSignedIn();
+  await waitFor(() => expect(phone.shown.has(reminder.id)).toBe(true));
+  fireEvent.press(screen.getByText('Bruno Lima'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Log interaction' }));
+  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Half typed');
+
+  act(() => phone.tap(reminder.id));
+  await screen.findByRole('heading', { name: 'Ana Teste' });
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
 });
 
 test('a 401 clears the token and the notifications', async () => {

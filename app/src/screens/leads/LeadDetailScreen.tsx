@@ -18,12 +18,6 @@ import { useWords } from '@/i18n';
 
 export function LeadDetailScreen({ route, navigation }: ScreenProps<'LeadDetail'>) {
   const { leadId } = route.params;
-  // A notification can point an open screen at another lead; nothing of the first may carry over.
-  return <OneLead key={leadId} route={route} navigation={navigation} />;
-}
-
-function OneLead({ route, navigation }: ScreenProps<'LeadDetail'>) {
-  const { leadId } = route.params;
   const { t } = useWords();
   const detail = useLeadDetail(leadId);
   const lead = detail.record?.lead;
