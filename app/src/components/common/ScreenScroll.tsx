@@ -15,6 +15,9 @@ export const listContent = {
   paddingBottom: space.xl,
 } satisfies ViewStyle;
 
+/** A live list's `maintainVisibleContentPosition`: a row that arrives above must not push it down. */
+export const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 1 };
+
 export function usePullToRefresh(onRefresh: Refresh | undefined) {
   const { accent } = usePalette();
   const [refreshing, setRefreshing] = useState(false);

@@ -2,7 +2,7 @@ import type { Day } from '@clinic-crm/core/model';
 import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { AppText, SectionHeading, usePullToRefresh } from '@/components/common';
+import { AppText, KEEP_PLACE, SectionHeading, usePullToRefresh } from '@/components/common';
 import { useDrag } from '@/hooks/funnel/useDrag';
 import { useWords } from '@/i18n';
 import type { BoardColumn } from '@/services/replica/boardQueries';
@@ -15,9 +15,6 @@ export const COLUMN_INSET = 6;
 
 /** Under this width, "Pós-atendimento" fits on one line only in a small heading. */
 const NARROW = 240;
-
-/** A card that arrives above those in view must not push them down. */
-const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 1 };
 
 export interface ColumnActions extends CardActions {
   loadMore: (column: BoardColumn) => void;

@@ -2,7 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FailureMessage, listContent, SkeletonList, usePullToRefresh } from '@/components/common';
+import {
+  FailureMessage,
+  KEEP_PLACE,
+  listContent,
+  SkeletonList,
+  usePullToRefresh,
+} from '@/components/common';
 import { useLeadsById } from '@/hooks/leads/useLeadsById';
 import type { LeadPages } from '@/hooks/leads/useLeadSearch';
 import { useSyncEngine } from '@/hooks/sync';
@@ -44,6 +50,7 @@ export function PagedLeadList(props: ListParts & { pages: LeadPages }) {
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={KEEP_PLACE}
       refreshControl={usePullToRefresh(() => engine.syncNow())}
       contentContainerStyle={[listContent, { paddingBottom: bottom + space.lg }]}
     />

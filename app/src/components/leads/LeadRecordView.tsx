@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   ActionButton,
+  KEEP_PLACE,
   listContent,
   SegmentedControl,
   StateMessage,
@@ -68,6 +69,7 @@ export function LeadRecordView({ record, detail }: { record: LeadRecord; detail:
       ListHeaderComponent={header}
       ListEmptyComponent={tab === 'history' ? noHistory : null}
       onEndReached={detail.loadMoreHistory}
+      maintainVisibleContentPosition={KEEP_PLACE}
       refreshControl={usePullToRefresh(detail.refresh)}
       contentContainerStyle={listContent}
     />

@@ -2,7 +2,7 @@ import type { ReminderGroup } from '@clinic-crm/core/reminders';
 import { useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { ActionButton, SectionHeading, usePullToRefresh } from '@/components/common';
+import { ActionButton, KEEP_PLACE, SectionHeading, usePullToRefresh } from '@/components/common';
 import type { ReminderSection } from '@/hooks/reminders/useReminders';
 import { useWords } from '@/i18n';
 import type { ListedReminder } from '@/services/replica/reminderQueries';
@@ -36,6 +36,7 @@ export function ReminderList(props: ReminderListProps) {
       scrollEnabled={scrollEnabled}
       windowSize={7}
       stickySectionHeadersEnabled={false}
+      maintainVisibleContentPosition={KEEP_PLACE}
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
