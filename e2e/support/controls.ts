@@ -14,3 +14,8 @@ export const press = (within: Page | Locator, name: string) => button(within, na
 
 export const choose = (within: Page | Locator, name: string) =>
   within.getByRole('radio', { name, exact: true }).click();
+
+/** A list's row is also named by its value. */
+export const row = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+
+export const sheet = (page: Page) => page.getByRole('dialog').last();
