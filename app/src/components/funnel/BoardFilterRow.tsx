@@ -1,17 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow, FilterPicker } from '@/components/common';
+import { useBoardFilters } from '@/hooks/funnel/useBoardFilters';
 import { useLeadOptions } from '@/hooks/leads/useLeadOptions';
 import { useWords } from '@/i18n';
-import type { BoardFilters } from '@/services/replica/boardQueries';
 import { space } from '@/theme';
 
-interface BoardFilterRowProps {
-  filters: BoardFilters;
-  onChange: (change: Partial<BoardFilters>) => void;
-}
-
-export function BoardFilterRow({ filters, onChange }: BoardFilterRowProps) {
+export function BoardFilterRow() {
+  const { filters, filter } = useBoardFilters();
   const { t } = useWords();
   const { members, sources, exams } = useLeadOptions();
   return (
@@ -22,21 +18,21 @@ export function BoardFilterRow({ filters, onChange }: BoardFilterRowProps) {
           allLabel={t('funnel.allOwners')}
           options={members}
           value={filters.ownerId}
-          onChange={ownerId => onChange({ ownerId })}
+          onChange={ownerId => filter({ ownerId })}
         />
         <FilterPicker
           label={t('leads.source')}
           allLabel={t('funnel.allSources')}
           options={sources}
           value={filters.source}
-          onChange={source => onChange({ source })}
+          onChange={source => filter({ source })}
         />
         <FilterPicker
           label={t('funnel.exam')}
           allLabel={t('funnel.allExams')}
           options={exams}
           value={filters.examId}
-          onChange={examId => onChange({ examId })}
+          onChange={examId => filter({ examId })}
         />
       </ChipRow>
     </View>

@@ -1,7 +1,7 @@
 import { isWaitingForReply } from '@clinic-crm/core/leads';
 import type { Day } from '@clinic-crm/core/model';
 import { formatPhone } from '@clinic-crm/core/phones';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText, Icon, InitialsBadge } from '@/components/common';
 import { SOURCE_ICONS } from '@/components/leads/leadIcons';
@@ -89,6 +89,8 @@ const useStyles = themedStyles(palette => ({
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.panel,
+    // A browser can then shift a column's cards without laying out and painting each again.
+    ...Platform.select({ web: { contain: 'content' } }),
   },
   resting: { boxShadow: palette.shadow },
   glowing: { borderColor: palette.accent, boxShadow: `0 0 10px 1px ${palette.button}` },

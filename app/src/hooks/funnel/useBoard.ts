@@ -2,24 +2,20 @@ import type { Stage } from '@clinic-crm/core/model';
 import { useState } from 'react';
 
 import { useStageMove } from '@/hooks/leads/useStageMove';
-import { useStoreDispatch, useStoreSelector } from '@/hooks/store';
 import { useReplicaQuery, useSyncEngine } from '@/hooks/sync';
 import type { VisibleLead } from '@/services/replica';
-import {
-  readBoard,
-  withLeadMoved,
-  type BoardColumn,
-  type BoardFilters,
-} from '@/services/replica/boardQueries';
-import { boardFiltered, boardFiltersCleared } from '@/store/slices/boardFiltersSlice';
+import { readBoard, withLeadMoved, type BoardColumn } from '@/services/replica/boardQueries';
+
+import { useBoardFilters } from './useBoardFilters';
 
 const FIRST_CARDS = 16;
 
 export function useBoard() {
   const engine = useSyncEngine();
-  const dispatch = useStoreDispatch();
-  const filters = useStoreSelector(state => state.boardFilters);
-  const [limits, setLimits] = useState<Partial<Record<Stage, number>>>({});
+  const { filters } = useBoardFilters();
+  // Columns grow as they are scrolled, and start short again under other filters.
+  const [grown, setGrown] = useState({ filters, limits: {} });
+  const limits: Partial<Record<Stage, number>> = grown.filters === filters ? grown.limits : {};
   const [landing, setLanding] = useState<VisibleLead | null>(null);
   const limitOf = (stage: Stage) => limits[stage] ?? FIRST_CARDS;
 
@@ -48,15 +44,9 @@ export function useBoard() {
     retry: refetch,
     refresh: () => engine.syncNow(),
     loadMore: ({ stage, leads, count }: BoardColumn) => {
-      if (leads.length < count) setLimits(others => ({ ...others, [stage]: leads.length * 2 }));
+      if (leads.length < count)
+        setGrown({ filters, limits: { ...limits, [stage]: leads.length * 2 } });
     },
-    filters,
-    isFiltered: Object.values(filters).some(value => value !== null),
-    filter: (change: Partial<BoardFilters>) => {
-      setLimits({});
-      dispatch(boardFiltered(change));
-    },
-    clearFilters: () => dispatch(boardFiltersCleared()),
     move,
   };
 }

@@ -14,14 +14,31 @@ import { StageMoveSheets } from '@/components/leads/StageMoveSheets';
 import { SyncStatusLine } from '@/components/sync';
 import type { ScreenProps } from '@/constants/routes';
 import { useBoard } from '@/hooks/funnel/useBoard';
+import { useBoardFilters } from '@/hooks/funnel/useBoardFilters';
 import { useWords } from '@/i18n';
 
 export function FunnelScreen({ navigation }: ScreenProps<'Funnel'>) {
   const { t } = useWords();
-  const board = useBoard();
-  const { columns, move } = board;
   const search = () =>
     navigation.navigate('LeadsTab', { screen: 'Leads', params: { focus: 'search' }, pop: true });
+  return (
+    <ScreenFrame
+      width="full"
+      title={t('funnel.title')}
+      subtitle={<SyncStatusLine />}
+      actions={<RoundButton icon="search-outline" label={t('funnel.search')} onPress={search} />}
+    >
+      <BoardFilterRow />
+      <Columns navigation={navigation} />
+    </ScreenFrame>
+  );
+}
+
+/** Apart from the title and the filters, so that a change to a lead draws neither again. */
+function Columns({ navigation }: Pick<ScreenProps<'Funnel'>, 'navigation'>) {
+  const { t } = useWords();
+  const board = useBoard();
+  const { columns, move } = board;
   const addButton = (
     <FloatingButton
       icon="add"
@@ -31,13 +48,7 @@ export function FunnelScreen({ navigation }: ScreenProps<'Funnel'>) {
   );
 
   return (
-    <ScreenFrame
-      width="full"
-      title={t('funnel.title')}
-      subtitle={<SyncStatusLine />}
-      actions={<RoundButton icon="search-outline" label={t('funnel.search')} onPress={search} />}
-    >
-      <BoardFilterRow filters={board.filters} onChange={board.filter} />
+    <>
       {columns?.some(({ count }) => count > 0) ? (
         <Board
           columns={columns}
@@ -58,20 +69,21 @@ export function FunnelScreen({ navigation }: ScreenProps<'Funnel'>) {
         </>
       )}
       <StageMoveSheets move={move} />
-    </ScreenFrame>
+    </>
   );
 }
 
 function WithoutCards({ board }: { board: ReturnType<typeof useBoard> }) {
   const { t } = useWords();
+  const { isFiltered, clearFilters } = useBoardFilters();
   if (board.failed) return <FailureMessage onRetry={board.retry} />;
   if (!board.columns) return <SkeletonList count={5} />;
-  if (!board.isFiltered) return <NoLeadsYet />;
+  if (!isFiltered) return <NoLeadsYet />;
   return (
     <StateMessage
       icon="funnel-outline"
       title={t('funnel.noMatches')}
-      action={{ label: t('leads.clearFilters'), onPress: board.clearFilters }}
+      action={{ label: t('leads.clearFilters'), onPress: clearFilters }}
     />
   );
 }
