@@ -21,7 +21,7 @@ function parsedInputs({ params, query, body, bodyKind = 'json' }: Route, request
 }
 
 function mountRoute(scope: FastifyInstance, route: Route, services: Services, unscoped: Unscoped) {
-  const { method, url, bodyLimit, answer, status = 200 } = route;
+  const { method, url, bodyLimit, answer, readParts, status = 200 } = route;
   scope.route({
     method,
     url,
@@ -34,6 +34,11 @@ function mountRoute(scope: FastifyInstance, route: Route, services: Services, un
     preParsing: async request => {
       request.setDecorator('grant', await admit(request, route.access, services, unscoped));
     },
+    ...(readParts && {
+      preValidation: async request => {
+        request.body = await readParts(request);
+      },
+    }),
     handler: async (request, reply) => {
       const grant =
         reply.elapsedTime < GRANT_LIFETIME_MS

@@ -58,9 +58,11 @@ interface RouteOutline<A, P, Q, B> {
   access: A;
   params?: P;
   query?: Q;
-  /** For a multipart or raw body it only documents: the handler reads the request itself. */
+  /** For a multipart or raw body it only documents: the handler takes `request.body`. */
   body?: B;
   bodyKind?: BodyKind;
+  /** Reads a multipart body into `request.body`, so that it is whole before the handler starts. */
+  readParts?: (request: FastifyRequest) => Promise<unknown>;
   /** In bytes. */
   bodyLimit?: number;
   status?: number;

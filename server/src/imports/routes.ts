@@ -14,7 +14,7 @@ import { FLAG, listOf, mapOf, NUMBER, objectShape, TEXT } from '../http/shapes';
 import { readLeadFile } from './files';
 import { commitImport, previewImport } from './importer';
 import { latestJobs } from './jobs';
-import { readUpload } from './upload';
+import { readUpload, type Upload } from './upload';
 
 const place = { row: NUMBER, line: NUMBER };
 const jobFields = {
@@ -55,10 +55,11 @@ export const importRoutes: RouteGroup = ({ now }) => [
     summary: 'Import a CSV or XLSX file of leads, or preview what that would do',
     access: 'admin',
     bodyKind: 'multipart',
+    readParts: readUpload,
     body: importOptionsSchema.shape({ file: stringField().required() }),
     answer: jobOrPreviewShape,
     handle: async ({ request, store, caller: { memberId }, language }) => {
-      const { bytes, options } = await readUpload(request);
+      const { bytes, options } = request.body as Upload;
       const file = await readLeadFile(bytes, options.sheet);
       const run = options.preview ? previewImport : commitImport;
       return run(store, { file, options, memberId, language, at: now() });

@@ -12,9 +12,12 @@ import { codeOf } from '../db/faults';
 
 const limits = { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 20, fieldSize: 16 * 1024 };
 
-export async function readUpload(
-  request: FastifyRequest
-): Promise<{ bytes: Buffer; options: ImportOptions }> {
+export interface Upload {
+  bytes: Buffer;
+  options: ImportOptions;
+}
+
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
   const fields = new Map<string, unknown>();
   let bytes: Buffer | undefined;
   try {
