@@ -3,15 +3,9 @@ import { Refusal } from '../problems';
 import type { LeadChanges } from '../schemas';
 
 import type { CommandOf, LeadCommand } from './commands';
+import { commandRowId } from './ids';
 import { newLead, nextVersion, noteActivity, phoneColumns } from './leadRow';
-import {
-  derivedId,
-  outcomeOf,
-  withReminders,
-  type LeadRows,
-  type Outcome,
-  type RuleContext,
-} from './outcome';
+import { outcomeOf, withReminders, type LeadRows, type Outcome, type RuleContext } from './outcome';
 import { checkExams, checkMember } from './references';
 import { followOwner, followUpFor, newReminder } from './reminderRules';
 import { moveLead } from './stageMoves';
@@ -56,7 +50,7 @@ export const mayDeleteLead = (
 ): boolean => member.role === 'admin' || member.id === lead.ownerId;
 
 function createLead({ leadId, fields }: CommandOf<'createLead'>, context: RuleContext): Outcome {
-  const { clinic, memberId, key, at } = context;
+  const { clinic, memberId, at } = context;
   const ownerId = fields.ownerId ?? memberId;
   checkMember(context, 'ownerId', ownerId);
   checkExams(context, fields.examIds ?? []);
@@ -69,7 +63,7 @@ function createLead({ leadId, fields }: CommandOf<'createLead'>, context: RuleCo
     createdAt: at,
     updatedBy: memberId,
   });
-  return outcomeOf(lead, { reminders: [followUpFor(lead, derivedId(memberId, key, 'reminder'))] });
+  return outcomeOf(lead, { reminders: [followUpFor(lead, commandRowId(context, 'reminder'))] });
 }
 
 function editLead(rows: LeadRows, changes: LeadChanges, context: RuleContext): Outcome {

@@ -9,8 +9,9 @@ import {
 import { splitText } from '../text';
 import { laterOf, shiftInstant } from '../time';
 
+import { derivedId } from './ids';
 import { newLead, noteActivity } from './leadRow';
-import { derivedId, outcomeOf, type Directory, type Outcome, type RuleContext } from './outcome';
+import { outcomeOf, type Directory, type Outcome, type RuleContext } from './outcome';
 import { appointmentReminderFor, followUpFor } from './reminderRules';
 import { stageColumns } from './stageMoves';
 import { isOpenStage } from './standing';

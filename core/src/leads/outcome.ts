@@ -1,5 +1,3 @@
-import { v5 as uuidV5 } from 'uuid';
-
 import type { Clinic, Exam, Instant, Interaction, Lead, Member, Reminder } from '../model';
 
 /** A lead with all of its reminders, open and done. */
@@ -33,12 +31,6 @@ export interface RuleContext extends Directory {
   /** When the member did it. The caller keeps it from being later than now. */
   at: Instant;
 }
-
-const ID_NAMESPACE = '7d1c0a52-3b0e-4f6a-9c55-6f1f6f0b8e21';
-
-/** A UUID that is the same wherever and however often it is worked out from these parts. */
-export const derivedId = (...parts: string[]): string =>
-  uuidV5(JSON.stringify(parts), ID_NAMESPACE);
 
 export const outcomeOf = (lead: Lead, written: Partial<Outcome> = {}): Outcome => ({
   lead,

@@ -1,6 +1,7 @@
 import type { Instant, Lead, Reminder, ReminderKind } from '../model';
 import { DAY_MS, shiftInstant, zoneOf } from '../time';
 
+import { commandRowId } from './ids';
 import type { RuleContext } from './outcome';
 
 export function newReminder(lead: Lead, id: string, kind: ReminderKind, dueAt: Instant): Reminder {
@@ -36,7 +37,6 @@ export function appointmentReminderFor(
 export function remindersAfterMove(
   lead: Lead,
   reminders: Reminder[],
-  id: string,
   undo: boolean,
   context: RuleContext
 ): Reminder[] {
@@ -44,12 +44,16 @@ export function remindersAfterMove(
   // A finished lead stays with a deactivated owner, who would never see its next reminder.
   const hasOwner = context.members.some(member => member.id === lead.ownerId && member.active);
   const memberId = hasOwner ? lead.ownerId : context.memberId;
+  const id = () => commandRowId(context, 'reminder');
   if (lead.stage === 'scheduled' && lead.scheduledAt !== null) {
-    return [...kept, { ...appointmentReminderFor(lead, id, lead.scheduledAt, context), memberId }];
+    return [
+      ...kept,
+      { ...appointmentReminderFor(lead, id(), lead.scheduledAt, context), memberId },
+    ];
   }
   const neverLeftNew = undo && lead.trail.length === 1 && lead.origin !== 'import';
   const followedUp = kept.some(({ automatic, kind }) => automatic && kind === 'follow_up');
-  return neverLeftNew && !followedUp ? [...kept, { ...followUpFor(lead, id), memberId }] : kept;
+  return neverLeftNew && !followedUp ? [...kept, { ...followUpFor(lead, id()), memberId }] : kept;
 }
 
 export function followOwner(reminders: Reminder[], ownerId: string): Reminder[] {

@@ -4,8 +4,9 @@ import { refuseField } from '../problems';
 import type { LeadChanges } from '../schemas';
 import { laterOf, MINUTE_MS } from '../time';
 
+import { commandRowId } from './ids';
 import { noteActivity } from './leadRow';
-import { derivedId, type LeadRows, type RuleContext } from './outcome';
+import type { LeadRows, RuleContext } from './outcome';
 import { remindersAfterMove } from './reminderRules';
 
 /** Moving straight back within this time corrects a slip, so it counts as an undo. */
@@ -27,7 +28,7 @@ export function moveLead(
   const asksForMove =
     changes.undoMove || changes.stage || changes.scheduledAt || changes.lossReason;
   if (!asksForMove) return null;
-  const id = derivedId(context.memberId, context.key, 'move');
+  const id = commandRowId(context, 'move');
   if (lead.lastMoveId === id) return null;
 
   const at = laterOf(lead.lastMoveAt ?? lead.stageChangedAt, context.at);
@@ -58,10 +59,9 @@ export function moveLead(
     { ...lead, ...stageColumns(change.trail), stage, stageChangedAt },
     interaction
   );
-  const reminderId = derivedId(context.memberId, context.key, 'reminder');
   return {
     lead: moved,
-    reminders: remindersAfterMove(moved, reminders, reminderId, change.undo, { ...context, at }),
+    reminders: remindersAfterMove(moved, reminders, change.undo, { ...context, at }),
     interaction,
   };
 }

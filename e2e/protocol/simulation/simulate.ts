@@ -32,7 +32,7 @@ export async function simulate(server: TestServer, seed: number, sabotage?: Netw
   // The admin has two devices.
   const members: SimulatedMember[] = [];
   for (const login of [clinic.admin, clinic.admin, ...staff]) {
-    const device = await TestDevice.synced(server, login, { newId: random.id });
+    const device = await TestDevice.synced(server, login, { randomId: random.id });
     device.network = wire.networkFor(device);
     members.push(new SimulatedMember(device, random, patients, referee));
   }

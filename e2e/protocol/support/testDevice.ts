@@ -50,7 +50,7 @@ export class TestDevice {
   constructor(
     private readonly server: TestServer,
     public login: Login,
-    private readonly options: { file?: string; newId?: () => string } = {}
+    private readonly options: { file?: string; randomId?: () => string } = {}
   ) {
     this.sqlite = openNodeSqlite(options.file);
   }
@@ -89,7 +89,7 @@ export class TestDevice {
       member: { serverUrl: SERVER_URL, memberId: login.memberId },
       transport: mortal(request => this.network(request, each => this.deliver(each, login))),
       clock: this.clock,
-      newId: this.options.newId ?? randomUUID,
+      randomId: this.options.randomId ?? randomUUID,
     });
     this.engine.on('accessLost', loss => this.losses.push(loss));
   }

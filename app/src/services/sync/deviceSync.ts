@@ -60,7 +60,7 @@ export async function startDeviceSync(
       member: account,
       transport: httpTransport(createApiClient({ connection: () => account, newKey: randomUUID })),
       clock: systemClock,
-      newId: randomUUID,
+      randomId: randomUUID,
     })
   );
   if (run.signal.aborted) return null;

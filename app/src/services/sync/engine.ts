@@ -1,4 +1,4 @@
-import type { LeadCommand } from '@clinic-crm/core/leads';
+import { timeOrderedId, type LeadCommand } from '@clinic-crm/core/leads';
 import type { Instant } from '@clinic-crm/core/model';
 import type { LeadChanges } from '@clinic-crm/core/schemas';
 import { earlierOf, toInstant } from '@clinic-crm/core/time';
@@ -23,7 +23,7 @@ interface EngineParts {
   member: CopyOwner;
   transport: SyncTransport;
   clock: SyncClock;
-  newId: () => string;
+  randomId: () => string;
 }
 
 export interface SyncStanding extends Omit<OutboxCounts, 'accepted'> {
@@ -57,10 +57,10 @@ export class SyncEngine extends Emitter<EngineEvents> {
 
   private constructor(
     private readonly replica: Replica,
-    { member, transport, clock, newId }: EngineParts
+    { member, transport, clock, randomId }: EngineParts
   ) {
     super();
-    this.newId = newId;
+    this.newId = () => timeOrderedId(clock.now(), randomId());
     this.clock = clock;
     this.loop = new SyncLoop({
       replica,

@@ -1,4 +1,4 @@
-import { derivedId, type LeadCommand } from '@clinic-crm/core/leads';
+import { commandRowId, type LeadCommand } from '@clinic-crm/core/leads';
 import type { Instant } from '@clinic-crm/core/model';
 import { Refusal } from '@clinic-crm/core/problems';
 import {
@@ -153,7 +153,8 @@ function withOwnReminder(command: LeadCommand, { cause }: OutboxEntry, id: strin
 
 /** A new lead's follow-up takes its id from the key, so commands on that reminder must follow. */
 async function followNewKey({ write, entry, directory }: Deciding, key: string): Promise<void> {
-  const followUpId = (ofKey: string) => derivedId(directory.me.id, ofKey, 'reminder');
+  const followUpId = (ofKey: string) =>
+    commandRowId({ memberId: directory.me.id, key: ofKey }, 'reminder');
   for (const later of await write.outbox.queuedAfter(entry)) {
     if ('reminderId' in later.command && later.command.reminderId === followUpId(entry.key)) {
       const command = { ...later.command, reminderId: followUpId(key) };

@@ -33,7 +33,7 @@ export async function seededEngine({ memberId, transport, ...rows }: Seed): Prom
     member: { serverUrl: 'https://clinic.test', memberId },
     transport: request => answer(request),
     clock: { now: () => Date.now(), after: () => () => undefined },
-    newId: randomUUID,
+    randomId: randomUUID,
   });
   await engine.syncNow();
   answer = transport ?? (() => Promise.resolve({ kind: 'unreachable' }));
