@@ -1,4 +1,11 @@
-import { ValidationError, type AnySchema, type InferType } from 'yup';
+import {
+  ObjectSchema,
+  Schema,
+  ValidationError,
+  type AnyObject,
+  type AnySchema,
+  type InferType,
+} from 'yup';
 
 import { Refusal, type Problem } from '../problems';
 
@@ -27,10 +34,31 @@ export function tameJson(input: unknown, depth = 0): unknown {
   return Object.fromEntries(entries.map(([name, value]) => [name, tameJson(value, depth + 1)]));
 }
 
+const MOST_NARROWINGS = 50;
+const narrowings = new WeakMap<AnySchema, Map<string, AnySchema>>();
+
+const mayBeLeftOut = (field: unknown): boolean =>
+  field instanceof Schema && field.spec.optional && field.spec.default === undefined;
+
+/** An edit names one or two of a dozen fields, and yup spends as long on each absent one. */
+function narrowedTo<S extends AnySchema>(schema: S, input: unknown): S {
+  if (!(schema instanceof ObjectSchema) || typeof input !== 'object' || input === null)
+    return schema;
+  const { fields } = schema as ObjectSchema<AnyObject>;
+  const names = Object.keys(fields);
+  const needed = names.filter(name => name in input || !mayBeLeftOut(fields[name]));
+  if (needed.length === names.length) return schema;
+
+  const known = narrowings.get(schema) ?? new Map<string, AnySchema>();
+  const narrowed = known.get(needed.join()) ?? schema.pick(needed);
+  if (known.size < MOST_NARROWINGS) narrowings.set(schema, known.set(needed.join(), narrowed));
+  return narrowed as S;
+}
+
 /** Returns the clean input without unknown keys, or throws a 400 that names each bad field. */
 export function parseInput<S extends AnySchema>(schema: S, input: unknown): InferType<S> {
   try {
-    return schema.validateSync(tameJson(input), {
+    return narrowedTo(schema, input).validateSync(tameJson(input), {
       abortEarly: false,
       stripUnknown: true,
       disableStackTrace: true,

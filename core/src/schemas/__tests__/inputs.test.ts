@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { createLeadBody, editLeadBody, parseInput } from '..';
+import { createLeadBody, editLeadBody, logInteractionBody, parseInput } from '..';
+import { reportQuerySchema } from '../../reports';
 
 function problemsIn(schema, input) {
   try {
@@ -59,4 +61,34 @@ test('an edit holds only what was sent, and cannot blank a required field', () =
 
 test.each([[null], [[]], ['text'], [7]])('%j is refused as a body', body => {
   expect(Object.keys(problemsIn(createLeadBody, body))).toEqual(['body']);
+});
+
+test('any choice of fields is read as the whole schema would read it', () => {
+  const value = fc.constantFrom(
+    'note',
+    'done',
+    '11 91234-5678',
+    '2027-01-06T09:00Z',
+    3,
+    true,
+    null
+  );
+  for (const schema of [createLeadBody, editLeadBody, logInteractionBody, reportQuerySchema]) {
+    const input = fc.dictionary(fc.constantFrom(...Object.keys(schema.fields)), value, {
+      maxKeys: 3,
+      noNullPrototype: true,
+    });
+    const property = fc.property(input, given => {
+      const refused = Object.keys(problemsIn(schema, given)).sort();
+      let whole;
+      try {
+        whole = schema.validateSync(given, { abortEarly: false });
+      } catch ({ inner }) {
+        expect(refused).toEqual([...new Set(inner.map(({ path }) => path))].sort());
+        return;
+      }
+      expect(parseInput(schema, given)).toEqual(whole);
+    });
+    fc.assert(property, { seed: 7, numRuns: 500 });
+  }
 });
