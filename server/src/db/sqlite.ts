@@ -1,49 +1,19 @@
 import { existsSync, writeFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type SqliteDatabase,
-  type TransactionSettings,
-} from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { CompiledQuery, Kysely } from 'kysely';
 
-import type { Connection, DatabaseAddress } from './connection';
+import { Checkpoints } from './checkpoints';
+import type { Connection, DatabaseAddress, RowBatch } from './connection';
 import { columnsOf, insertSql } from './insertSql';
 import type { Tables } from './schema';
+import { sqliteDialect } from './sqliteDialect';
 
 type SqliteAddress = Exclude<DatabaseAddress, { kind: 'postgres' }>;
 
 const LOCK_WAIT_MS = 5000;
 const JOURNAL_PAGES = 8000;
 const PAGE_BYTES = 4096;
-
-/** Takes the write lock at the start, since a lock upgraded midway cannot wait for another process. */
-class LockingDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
-    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
-    await connection.executeQuery(CompiledQuery.raw(begin));
-  }
-}
-
-/** SQLite can roll back a change of schema, though Kysely assumes that it cannot. */
-class AtomicSchemaAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
-function dialectFor(database: SqliteDatabase): SqliteDialect {
-  return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new LockingDriver({ database }),
-    createAdapter: () => new AtomicSchemaAdapter(),
-  });
-}
 
 function openHandle(address: SqliteAddress, readonly: boolean): Sqlite.Database {
   if (address.kind === 'memory') {
@@ -60,7 +30,7 @@ function openHandle(address: SqliteAddress, readonly: boolean): Sqlite.Database 
   handle.pragma('secure_delete = ON');
   // Savepoints would otherwise spill copies of patients' rows into a temporary file.
   handle.pragma('temp_store = MEMORY');
-  // Between rarer checkpoints, a busy page is copied back once for many writes.
+  // Reached only when the checkpoint thread falls behind.
   handle.pragma(`wal_autocheckpoint = ${JOURNAL_PAGES}`);
   // The journal shrinks back after a large import.
   handle.pragma(`journal_size_limit = ${2 * JOURNAL_PAGES * PAGE_BYTES}`);
@@ -99,47 +69,53 @@ function scrubFiles(handle: Sqlite.Database): void {
   withPragma(handle, 'busy_timeout', '0', () => handle.pragma('wal_checkpoint(TRUNCATE)'));
 }
 
+const inserts = new Map<string, string>();
+
+/** The code names these columns, so there are only a few dozen such statements. */
+function insertFor(batch: RowBatch, columns: string[]): string {
+  const key = `${batch.table} ${batch.replace} ${columns.join()}`;
+  const source =
+    inserts.get(key) ?? insertSql(batch, `values (${columns.map(() => '?').join(', ')})`);
+  inserts.set(key, source);
+  return source;
+}
+
 export function connectSqlite(address: SqliteAddress, readonly: boolean): Connection {
   const handle = openHandle(address, readonly);
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 300,
-    memoMethod: source => handle.prepare(source),
-  });
+  const checkpoints = address.kind === 'file' && !readonly ? new Checkpoints(handle) : undefined;
   const db = new Kysely<Tables>({
-    dialect: dialectFor({
-      prepare: source => statements.memo(source),
-      close: () => handle.close(),
-      // How Kysely learns that SQLite has rolled back by itself, as it does on a full disk.
-      get inTransaction() {
-        return handle.inTransaction;
-      },
-    }),
+    dialect: sqliteDialect(handle, () => checkpoints?.afterCommit()),
   });
   const betweenTransactions = <T>(work: () => T) =>
-    db.connection().execute(() => Promise.resolve(work()));
+    db.connection().execute(async () => {
+      await checkpoints?.idle();
+      return work();
+    });
 
   return {
     engine: 'sqlite',
     db,
     async saveRows(target, batches) {
       for (const batch of batches) {
+        if (batch.rows.length === 0) continue;
         const columns = columnsOf(batch);
-        const source = insertSql(batch, `values (${columns.map(() => '?').join(', ')})`);
+        const source = insertFor(batch, columns);
         for (const row of batch.rows) {
           const values = columns.map(column => row[column]);
           await target.executeQuery(CompiledQuery.raw(source, values));
         }
       }
     },
-    address: () =>
-      betweenTransactions(() =>
-        address.kind === 'file' ? address : { kind: 'memory', bytes: handle.serialize() }
-      ),
+    address: async () =>
+      address.kind === 'file'
+        ? address
+        : { kind: 'memory', bytes: await betweenTransactions(() => handle.serialize()) },
     async scrub() {
       if (address.kind === 'file') await betweenTransactions(() => scrubFiles(handle));
     },
     async close() {
-      await betweenTransactions(() => undefined);
+      // The last connection to close is the one that removes the journal.
+      await betweenTransactions(() => checkpoints?.stop());
       await db.destroy();
     },
   };

@@ -1,20 +1,16 @@
-import { MessageChannel, Worker } from 'node:worker_threads';
+import { MessageChannel, type Worker } from 'node:worker_threads';
 
 import { Refusal } from '@clinic-crm/core/problems';
+
+import { startWorker } from '../threads/startWorker';
 
 import type { JobMessage, JobReply } from './jobMessages';
 import type { JobResult, ReportJob } from './reportJobs';
 
 /** Each list that is being read holds a database connection. Further ones wait. */
 const MOST_LISTS_AT_ONCE = 4;
-const ENTRY = import.meta.url.endsWith('.ts') ? 'workerFromSource.mjs' : 'report.worker.js';
-
-const startWorker = () =>
-  new Worker(new URL(ENTRY, import.meta.url), {
-    execArgv: [],
-    // Rows live for one page. Under these limits V8 collects them before it grows the heap.
-    resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 768 },
-  });
+/** Rows live for one page. Under these limits V8 collects them before it grows the heap. */
+const resourceLimits = { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 768 };
 
 function resultOf(reply: JobReply): JobResult {
   if ('result' in reply) return reply.result;
@@ -48,7 +44,7 @@ export class ReportThread {
   }
 
   private started(): Worker {
-    this.worker ??= startWorker()
+    this.worker ??= startWorker('report', import.meta.url, { resourceLimits })
       .on('error', this.onCrash)
       .on('exit', () => (this.worker = undefined));
     return this.worker;

@@ -1,5 +1,7 @@
 // A thread does not inherit its parent's TypeScript loader, so from source it brings its own.
+import { argv } from 'node:process';
+
 import { register } from 'tsx/esm/api';
 
 register();
-await import('./report.worker.ts');
+await import(argv[2]);
