@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 import type { Instant, Membership } from '@clinic-crm/core/model';
 import { DAY_MS, HOUR_MS, MINUTE_MS, shiftInstant } from '@clinic-crm/core/time';
@@ -15,8 +15,7 @@ export interface Session extends Pick<
   membership: Membership | null;
 }
 
-export const hashToken = (token: string): string =>
-  createHash('sha256').update(token).digest('hex');
+export const hashToken = (token: string): string => hash('sha256', token);
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
@@ -67,15 +66,20 @@ export async function findSession(
   now: Instant
 ): Promise<Session | undefined> {
   const [row] = await sessionsWithHash(db, hashToken(token));
-  if (!row || row.lastUsedAt < idleSince(now)) return undefined;
+  if (!row) return undefined;
+  const idleMs = Date.parse(now) - Date.parse(row.lastUsedAt);
+  if (idleMs > SESSION_IDLE_MS) return undefined;
 
-  const { lastUsedAt, clinicId, memberId, role, subscriptionStatus, ...session } = row;
-  if (lastUsedAt < shiftInstant(now, -HOUR_MS)) {
-    await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', row.id).execute();
+  const { id, accountId, lastSyncAt, unsent, clinicId, memberId, role, subscriptionStatus } = row;
+  if (idleMs > HOUR_MS) {
+    await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', id).execute();
   }
   const isMember = clinicId && memberId && role && subscriptionStatus;
   return {
-    ...session,
+    id,
+    accountId,
+    lastSyncAt,
+    unsent,
     membership: isMember ? { clinicId, memberId, role, active: true, subscriptionStatus } : null,
   };
 }

@@ -17,6 +17,13 @@ export const selectHead = (db: Db, clinicId: string) =>
 
 export const readHead = precompiled(selectHead);
 
+const writeNumbered = precompiled((db, clinicId: string, seq: number) =>
+  db
+    .selectFrom('writes')
+    .select('anchor')
+    .where(eb => eb.and({ clinicId, seq }))
+);
+
 /** Reads one clinic's rows, and has no way to another's. */
 export class ClinicReader {
   constructor(
@@ -40,7 +47,7 @@ export class ClinicReader {
   }
 
   /** Runs a `precompiled` query whose first value is the clinic. */
-  run<Values extends string[], Result>(
+  run<Values extends (string | number)[], Result>(
     query: (db: Db, clinicId: string, ...values: Values) => Result,
     ...values: Values
   ): Result {
@@ -57,10 +64,7 @@ export class ClinicReader {
   async knowsAnchor(anchor: string): Promise<boolean> {
     const seq = /^(\d{1,15})\.[\w-]+$/.exec(anchor)?.[1];
     if (seq === undefined) return false;
-    const write = await this.select('writes')
-      .select('anchor')
-      .where('seq', '=', Number(seq))
-      .executeTakeFirst();
+    const [write] = await this.run(writeNumbered, Number(seq));
     return write?.anchor === anchor;
   }
 

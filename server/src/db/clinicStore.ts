@@ -5,11 +5,11 @@ import type { ClinicWrite } from './clinicWrite';
 import { readSnapshot, type Connection } from './connection';
 import type { ReadTicket } from './workerReads';
 import type { Author } from './writeLog';
-import { WriteQueue, type QueueOptions } from './writeQueue';
+import { WriteQueue, type QueueOptions, type WriteJob } from './writeQueue';
 
 export type { ClinicReader, ClinicWrite };
 
-interface KeyedWrite<Receipt, Answer> {
+interface KeyedWrite<Receipt, Answer> extends Pick<WriteJob, 'isRepeatable'> {
   /** The receipt is logged for good, so it holds ids and counts only. */
   run: (tx: ClinicWrite) => Promise<{ receipt: Receipt; answer: Answer }>;
   replay: (reader: ClinicReader, receipt: Receipt) => Promise<Answer>;

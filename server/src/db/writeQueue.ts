@@ -13,6 +13,8 @@ import { earlierOutcome, refusalOutcome, type Author, type LoggedOutcome } from 
 
 export interface WriteJob<Answer = unknown> {
   author?: Author;
+  /** Running it again after a rollback is harmless, and it writes to the clinic's tables alone. */
+  isRepeatable?: boolean;
   run(tx: ClinicWrite): Promise<{ receipt?: unknown; answer: Answer }>;
   /** Answers for a key that was already applied. Without it, the author's key is ignored. */
   replay?(tx: ClinicWrite, receipt: unknown): Promise<Answer>;
@@ -46,11 +48,14 @@ const readHeadForUpdate = precompiled((db, clinicId: string) =>
   selectHead(db, clinicId).forUpdate()
 );
 
+/** A job failed midway with no savepoint to return to. */
+class NeedsSavepoints extends Error {}
+
 const keyOf = (job: WriteJob) => (job.replay ? job.author?.key : undefined);
 
 /**
  * Runs each clinic's writes one after another. Those that are waiting together share a
- * transaction, and so one flush to disk; each has a savepoint, so that it fails alone.
+ * transaction, and so one flush to disk, yet each fails alone.
  */
 export class WriteQueue {
   private readonly waiting = new Map<string, Waiting[]>();
@@ -72,13 +77,10 @@ export class WriteQueue {
   private async drain(clinicId: string, queue: Waiting[]): Promise<void> {
     this.waiting.set(clinicId, queue);
     while (queue.length > 0) {
-      // Requests that have already arrived get to join the group.
-      await nextTurn();
+      await gather(queue);
       const group = takeGroup(queue);
       try {
-        const { attempts, announcements } = await this.connection.db
-          .transaction()
-          .execute(transaction => this.runGroup(transaction, clinicId, group));
+        const { attempts, announcements } = await this.commit(clinicId, group);
         for (const attempt of attempts) attempt.settle();
         this.options.announce(clinicId, announcements);
       } catch (error) {
@@ -88,7 +90,26 @@ export class WriteQueue {
     this.waiting.delete(clinicId);
   }
 
-  private async runGroup(transaction: Db, clinicId: string, group: Waiting[]) {
+  /** A savepoint copies every page that its job changes, so repeatable jobs first try without. */
+  private async commit(clinicId: string, group: Waiting[]) {
+    const run = (hasSavepoints: boolean) =>
+      this.connection.db
+        .transaction()
+        .execute(transaction => this.runGroup(transaction, clinicId, group, hasSavepoints));
+    try {
+      return await run(!group.every(({ job }) => job.isRepeatable));
+    } catch (error) {
+      if (error instanceof NeedsSavepoints) return run(true);
+      throw error;
+    }
+  }
+
+  private async runGroup(
+    transaction: Db,
+    clinicId: string,
+    group: Waiting[],
+    hasSavepoints: boolean
+  ) {
     let head = await this.lockHead(transaction, clinicId);
     const attempts: Attempt[] = [];
     const announcements: Announcement[] = [];
@@ -96,7 +117,7 @@ export class WriteQueue {
 
     for (const entry of group) {
       const tx = new ClinicWrite(this.connection, transaction, head, this.options.now());
-      const attempt = await attemptJob(transaction, tx, entry);
+      const attempt = await attemptJob(transaction, tx, entry, hasSavepoints);
       attempts.push(attempt);
       if (attempt.applied) announcements.push(...announcementsOf(tx));
       if (attempt.outcome) {
@@ -121,6 +142,15 @@ export class WriteQueue {
   }
 }
 
+/** Lets requests join for as long as each turn of the event loop brings more. It never sleeps. */
+async function gather(queue: Waiting[]): Promise<void> {
+  let seen: number;
+  do {
+    seen = queue.length;
+    await nextTurn();
+  } while (queue.length > seen && queue.length < MAX_GROUP);
+}
+
 /** A group's log is written at its end, so a retry must wait for the group after its original. */
 function takeGroup(queue: Waiting[]): Waiting[] {
   const keys = queue.slice(0, MAX_GROUP).map(({ job }) => keyOf(job));
@@ -128,11 +158,16 @@ function takeGroup(queue: Waiting[]): Waiting[] {
   return queue.splice(0, retry === -1 ? MAX_GROUP : retry);
 }
 
-async function attemptJob(transaction: Db, tx: ClinicWrite, entry: Waiting): Promise<Attempt> {
+async function attemptJob(
+  transaction: Db,
+  tx: ClinicWrite,
+  entry: Waiting,
+  hasSavepoint: boolean
+): Promise<Attempt> {
   const { job, resolve, reject } = entry;
   const key = keyOf(job);
   let isFirstUseOfKey = false;
-  await transaction.executeQuery(SAVEPOINT);
+  if (hasSavepoint) await transaction.executeQuery(SAVEPOINT);
   try {
     if (job.author && key !== undefined) {
       const earlier = await earlierOutcome(tx, job.author, key);
@@ -147,10 +182,14 @@ async function attemptJob(transaction: Db, tx: ClinicWrite, entry: Waiting): Pro
     const outcome = applied || isFirstUseOfKey ? { receipt } : undefined;
     return { settle: () => resolve(answer), outcome, applied };
   } catch (error) {
-    await transaction.executeQuery(UNDO_JOB).catch(() => {
-      // The whole transaction is lost (a full disk, a dropped connection), and this is why.
-      throw error;
-    });
+    if (hasSavepoint) {
+      await transaction.executeQuery(UNDO_JOB).catch(() => {
+        // The whole transaction is lost (a full disk, a dropped connection), and this is why.
+        throw error;
+      });
+    } else if (!(error instanceof Refusal) || tx.changedTables.size > 0) {
+      throw new NeedsSavepoints();
+    }
     const isFinal = isFirstUseOfKey && error instanceof Refusal && error.status < 429;
     return { settle: () => reject(error), outcome: isFinal ? refusalOutcome(error) : undefined };
   }

@@ -45,13 +45,8 @@ function mountRoute(scope: FastifyInstance, route: Route, services: Services, un
           ? request.getDecorator<Grants[Access]>('grant')
           : await admit(request, route.access, services, unscoped);
       reply.code(status).header('cache-control', 'no-store');
-      return await route.handle({
-        ...grant,
-        ...parsedInputs(route, request),
-        language: requestLanguage(request),
-        request,
-        reply,
-      });
+      const exchange = { language: requestLanguage(request), request, reply };
+      return await route.handle(Object.assign(exchange, grant, parsedInputs(route, request)));
     },
   });
 }

@@ -7,9 +7,11 @@ import {
 import type { Instant, Interaction, Lead, Reminder } from '@clinic-crm/core/model';
 import { isDuplicate } from '@clinic-crm/core/phones';
 import { Refusal } from '@clinic-crm/core/problems';
+import type { Removal } from '@clinic-crm/core/sync';
 import { earlierOf } from '@clinic-crm/core/time';
 
 import type { ClinicReader, ClinicWrite } from '../db/clinicStore';
+import { precompiled } from '../db/precompiled';
 import type { MemberGrant } from '../http/route';
 
 import { retireLead } from './deletion';
@@ -19,7 +21,6 @@ import {
   interactionsWithIds,
   loadLeadRows,
   loadStoredLead,
-  removedLeadIds,
   saveOutcomes,
 } from './leadStore';
 import { checkBasis, editRunOf, oldestFairVersion, type Basis } from './versions';
@@ -70,30 +71,49 @@ export async function ruleContext(
   { caller: { memberId }, key }: MemberGrant,
   at?: Instant
 ): Promise<RuleContext> {
-  const directory = await tx.directory();
-  return { ...directory, memberId, key: key ?? tx.anchor, at: earlierOf(at ?? null, tx.now) };
+  const { clinic, members, exams } = await tx.directory();
+  return {
+    clinic,
+    members,
+    exams,
+    memberId,
+    key: key ?? tx.anchor,
+    at: earlierOf(at ?? null, tx.now),
+  };
 }
+
+const rowWithId = (table: 'interactions' | 'reminders') =>
+  precompiled((db, clinicId: string, id: string) =>
+    db
+      .selectFrom(table)
+      .select('id')
+      .where(eb => eb.and({ clinicId, id }))
+  );
+const interactionWithId = rowWithId('interactions');
+const reminderWithId = rowWithId('reminders');
+const removalOf = precompiled((db, clinicId: string, type: Removal['type'], id: string) =>
+  db
+    .selectFrom('removals')
+    .select('id')
+    .where(eb => eb.and({ clinicId, type, id }))
+);
 
 /** Clients choose the ids of new rows, which must never land on another row or a removed one. */
 async function checkNewIds(tx: ClinicWrite, command: LeadCommand): Promise<void> {
   if (command.type === 'createLead') {
-    const removed = await removedLeadIds(tx, [command.leadId]);
-    if (removed.size > 0) throw new Refusal(404, 'lead_not_found');
+    const [removal] = await tx.run(removalOf, 'lead', command.leadId);
+    if (removal) throw new Refusal(404, 'lead_not_found');
   }
   const uses =
     command.type === 'logInteraction'
-      ? [tx.select('interactions').select('id').where('id', '=', command.interactionId)]
+      ? await tx.run(interactionWithId, command.interactionId)
       : command.type === 'addReminder'
         ? [
-            tx.select('reminders').select('id').where('id', '=', command.reminderId),
-            tx
-              .select('removals')
-              .select('id')
-              .where('type', '=', 'reminder')
-              .where('id', '=', command.reminderId),
+            ...(await tx.run(reminderWithId, command.reminderId)),
+            ...(await tx.run(removalOf, 'reminder', command.reminderId)),
           ]
         : [];
-  for (const use of uses) if (await use.executeTakeFirst()) throw new Refusal(409, 'id_taken');
+  if (uses.length > 0) throw new Refusal(409, 'id_taken');
 }
 
 /** Only a new likeness counts, so that a lead once saved anyway stays editable. */
@@ -124,8 +144,8 @@ async function executeCommand(
   }
 
   const isEdit = lead.version !== before?.version;
-  const run = isEdit ? { editRun: editRunOf(grant.caller, oldestFair, lead.version) } : {};
-  await saveOutcomes(tx, [outcome], run);
+  const editRun = isEdit ? editRunOf(grant.caller, oldestFair, lead.version) : undefined;
+  await saveOutcomes(tx, [outcome], { before, editRun });
   if (lead.deleted) await retireLead(tx, lead.id);
   announceOutcome(tx, outcome, before ? 'lead:changed' : 'lead:created');
   return outcome;
@@ -137,6 +157,7 @@ export function submitCommand(
   request: CommandRequest | ((tx: ClinicWrite) => Promise<CommandRequest>)
 ): Promise<Written> {
   return grant.store.writeOnce({
+    isRepeatable: true,
     async run(tx) {
       const ready = typeof request === 'function' ? await request(tx) : request;
       return withReceipt(await executeCommand(tx, grant, ready));

@@ -25,14 +25,28 @@ export function toReminder(row: Omit<Row<'reminders'>, 'seq'>): Reminder {
   return { id, clinicId, leadId, memberId, kind, dueAt, status, notifiedAt, automatic };
 }
 
-const leadRow = (lead: Lead): NewRow<'leads'> => ({
-  id: lead.id,
-  deleted: toFlag(lead.deleted),
-  ownerId: lead.ownerId,
-  stage: lead.stage,
-  phoneTail: lead.phone === null || lead.deleted ? null : phoneTail(lead.phone),
-  doc: JSON.stringify(lead),
-});
+/** What a command knows of its one lead. */
+interface CommandTrace {
+  before?: Lead;
+  editRun?: string | null;
+}
+
+function leadRow(lead: Lead, { before, editRun }: CommandTrace): NewRow<'leads'> {
+  const { id, ownerId, stage, phone, deleted } = lead;
+  const row: NewRow<'leads'> = {
+    id,
+    deleted: toFlag(deleted),
+    ownerId,
+    stage,
+    doc: JSON.stringify(lead),
+  };
+  if (editRun !== undefined) row.editRun = editRun;
+  // SQLite rewrites the index of any column that is set, even to the value that it had.
+  if (phone !== before?.phone || deleted !== before.deleted) {
+    row.phoneTail = phone === null || deleted ? null : phoneTail(phone);
+  }
+  return row;
+}
 
 const interactionRow = (interaction: Interaction): NewRow<'interactions'> => ({
   ...interaction,
@@ -137,14 +151,22 @@ export async function leadsWithTails(
   return rows.map(toLead);
 }
 
+const leadsWithTail = precompiled((db, clinicId: string, tail: string) =>
+  db
+    .selectFrom('leads')
+    .select('doc')
+    .where(eb => eb.and({ clinicId, phoneTail: tail }))
+);
+
 /** Newest first. */
 export async function findDuplicates(
   reader: ClinicReader,
   person: Pick<Lead, 'name' | 'phone'>
 ): Promise<Lead[]> {
   if (person.phone === null) return [];
-  const candidates = await leadsWithTails(reader, [phoneTail(person.phone)]);
+  const candidates = await reader.run(leadsWithTail, phoneTail(person.phone));
   return candidates
+    .map(toLead)
     .filter(lead => isDuplicate(lead, person))
     .sort((one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt));
 }
@@ -160,7 +182,7 @@ const lastOfEach = <T extends { id: string }>(rows: T[]): T[] => [
 export async function saveOutcomes(
   tx: ClinicWrite,
   outcomes: readonly Outcome[],
-  columns: Pick<NewRow<'leads'>, 'editRun'> = {}
+  trace: CommandTrace = {}
 ): Promise<void> {
   const leads = lastOfEach(outcomes.map(({ lead }) => lead));
   const deletedIds = leads.filter(lead => lead.deleted).map(({ id }) => id);
@@ -169,7 +191,7 @@ export async function saveOutcomes(
   const reminders = lastOfEach(outcomes.flatMap(outcome => outcome.reminders));
   await inChunks([...removedIds], ids => tx.delete('reminders').where('id', 'in', ids).execute());
   await tx.upsertMany({
-    leads: leads.map(lead => ({ ...leadRow(lead), ...columns })),
+    leads: leads.map(lead => leadRow(lead, trace)),
     leadLines: leads.filter(lead => !lead.deleted).map(lineRow),
     interactions: lastOfEach(outcomes.flatMap(outcome => outcome.interactions)).map(interactionRow),
     reminders: reminders.filter(({ id }) => !removedIds.has(id)).map(reminderRow),

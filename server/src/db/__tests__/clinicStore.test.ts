@@ -41,6 +41,40 @@ onEachEngine('a clinic store', kit => {
     expect((await store.head()).seq).toBe(32);
   });
 
+  test('undoes only the repeatable write that fails midway, and reruns no other kind', async () => {
+    const { store } = await kit.server.addClinic();
+    const taken = exam('taken');
+    await store.write(tx => tx.insert('exams', [taken]));
+    const runs = {};
+    const work = (name, ending) => async tx => {
+      runs[name] = (runs[name] ?? 0) + 1;
+      if (name !== 'refused early') await tx.insert('exams', [exam(name)]);
+      await ending?.(tx);
+      return { answer: name };
+    };
+    const repeatable = (name, ending) =>
+      store.writeOnce({ isRepeatable: true, run: work(name, ending) });
+    const refuse = () => Promise.reject(new Refusal(409, 'id_taken'));
+    const collide = tx => tx.insert('exams', [taken]);
+    const together = async (...writes) =>
+      (await Promise.allSettled(writes)).map(({ value }) => value ?? 'failed');
+
+    expect([
+      await together(repeatable('a'), repeatable('refused early', refuse), repeatable('b')),
+      await together(repeatable('c'), repeatable('refused late', refuse), repeatable('d')),
+      await together(repeatable('e'), repeatable('faulty', collide), repeatable('f')),
+      await together(repeatable('g'), repeatable('faulty', collide), store.write(work('h'))),
+    ]).toEqual([
+      ['a', 'failed', 'b'],
+      ['c', 'failed', 'd'],
+      ['e', 'failed', 'f'],
+      ['g', 'failed', { answer: 'h' }],
+    ]);
+    expect((await examNames(store)).sort()).toEqual([...'abcdefgh', 'taken']);
+    expect(runs).toMatchObject({ a: 1, c: 2, e: 2, g: 1, h: 1 });
+    expect((await store.head()).seq).toBe(10);
+  });
+
   test('applies a key once when its retries arrive together', async () => {
     const { clinicId, admin } = await kit.server.addClinic();
     const store = kit.server.storeOf(clinicId, { memberId: admin.memberId, key: 'k', action: 'a' });

@@ -101,6 +101,22 @@ onEachEngine('lead routes', kit => {
   });
 
   describe('duplicates', () => {
+    test('follow a lead through a move, a change of phone and a deletion', async () => {
+      const { admin } = await kit.server.addClinic();
+      const phones = ['+5511912340001', '+5511912340002'];
+      const lead = await addLead(admin, { phone: phones[0] });
+      const check = number => admin.post('/leads/check-duplicate', { phone: number });
+      const counts = async () =>
+        (await Promise.all(phones.map(check))).map(({ body }) => body.matches.length);
+
+      const moved = (await edit(admin, lead, { stage: 'negotiating' })).body.lead;
+      expect(await counts()).toEqual([1, 0]);
+      await edit(admin, moved, { phone: phones[1] });
+      expect(await counts()).toEqual([0, 1]);
+      await admin.delete(`/leads/${lead.id}`);
+      expect(await counts()).toEqual([0, 0]);
+    });
+
     test('let one of several simultaneous saves through, and show it to the others', async () => {
       const { admin } = await kit.server.addClinic();
       const save = phone => admin.post('/leads', { name: 'Ana', phone });
