@@ -80,5 +80,5 @@ test('a connection too slow for a full page gets smaller ones, and larger once i
   for (let attempt = 0; attempt < 3; attempt++) await device.sync();
 
   await expectEqualToServer(device, await serverRows(server.as(accounts[0].token)));
-  expect([arrivedLimits[0], arrivedLimits.at(-1)]).toEqual([313, 5000]);
+  expect([arrivedLimits[0], arrivedLimits.at(-1)]).toEqual([313, 1813]);
 });

@@ -53,6 +53,7 @@ export function Board({ columns, children, ...handlers }: BoardProps) {
   const { attachBoard, attachScroller, measureBoard } = drag;
   const today = useToday();
   const width = useColumnWidth();
+  const columnsInView = useWindowDimensions().width / width;
   const isWide = useIsWide();
   const lifted = useDrag(drag, current => current?.lead);
   useEffect(() => drag.layOutColumns(MARGIN, width), [drag, width]);
@@ -73,11 +74,12 @@ export function Board({ columns, children, ...handlers }: BoardProps) {
         onScroll={({ nativeEvent }) => drag.scrolledTo(nativeEvent.contentOffset.x)}
         contentContainerStyle={styles.columns}
       >
-        {shown.map(column => (
+        {shown.map((column, index) => (
           <StageColumn
             key={column.stage}
             column={column}
             width={width}
+            startsInView={index < columnsInView}
             today={today}
             actions={actions}
           />

@@ -24,12 +24,14 @@ export interface ColumnActions extends CardActions {
 interface StageColumnProps {
   column: BoardColumn;
   width: number;
+  /** A column beyond the screen's edge fills in after the board's first paint. */
+  startsInView: boolean;
   today: Day;
   actions: ColumnActions;
 }
 
 export const StageColumn = memo(function StageColumn(props: StageColumnProps) {
-  const { column, width, today, actions } = props;
+  const { column, width, startsInView, today, actions } = props;
   const { stage, count, leads } = column;
   const { t, terms } = useWords();
   const styles = useStyles();
@@ -56,7 +58,7 @@ export const StageColumn = memo(function StageColumn(props: StageColumnProps) {
             </AppText>
           </View>
         }
-        initialNumToRender={7}
+        initialNumToRender={startsInView ? 7 : 1}
         windowSize={3}
         onEndReached={() => actions.loadMore(column)}
         onEndReachedThreshold={1}
