@@ -1,5 +1,5 @@
 import type { Day } from '@clinic-crm/core/model';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { AppText, KEEP_PLACE, SectionHeading, usePullToRefresh } from '@/components/common';
@@ -15,6 +15,8 @@ export const COLUMN_INSET = 6;
 
 /** Under this width, "Pós-atendimento" fits on one line only in a small heading. */
 const NARROW = 240;
+/** In cards. A list draws more only as it scrolls, which a shorter column cannot. */
+const SCREENFUL = 7;
 
 export interface ColumnActions extends CardActions {
   loadMore: (column: BoardColumn) => void;
@@ -36,6 +38,7 @@ export const StageColumn = memo(function StageColumn(props: StageColumnProps) {
   const { t, terms } = useWords();
   const styles = useStyles();
   const palette = usePalette();
+  const alwaysDrawn = useDeferredValue(SCREENFUL, startsInView ? SCREENFUL : 1);
   return (
     <View role="region" aria-label={terms.stage[stage]} style={{ width }}>
       <DropHighlight column={column} actions={actions} />
@@ -58,7 +61,7 @@ export const StageColumn = memo(function StageColumn(props: StageColumnProps) {
             </AppText>
           </View>
         }
-        initialNumToRender={startsInView ? 7 : 1}
+        initialNumToRender={alwaysDrawn}
         windowSize={3}
         onEndReached={() => actions.loadMore(column)}
         onEndReachedThreshold={1}

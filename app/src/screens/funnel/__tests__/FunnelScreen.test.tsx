@@ -42,6 +42,12 @@ const changeStage = async stage => {
   await press(stage, 'radio');
 };
 
+test('a column that starts out of view fills in without being scrolled', async () => {
+  const leads = Array.from({ length: 5 }, () => ({ ...aLead(), stage: 'lost' }));
+  await renderTabs('funnel', { leads });
+  await waitFor(() => expect(column('Lost').getAllByLabelText(ANA)).toHaveLength(5));
+});
+
 test('an empty funnel says how to start', async () => {
   await renderTabs('funnel');
   await screen.findByText('No leads yet — add one or import a spreadsheet');
