@@ -37,8 +37,12 @@ export function tameJson(input: unknown, depth = 0): unknown {
 const MOST_NARROWINGS = 50;
 const narrowings = new WeakMap<AnySchema, Map<string, AnySchema>>();
 
+/** A `test` on an optional field is never asked about its absence: say that with `when`. */
 const mayBeLeftOut = (field: unknown): boolean =>
-  field instanceof Schema && field.spec.optional && field.spec.default === undefined;
+  field instanceof Schema &&
+  field.spec.optional &&
+  field.deps.length === 0 &&
+  field.getDefault() === undefined;
 
 /** An edit names one or two of a dozen fields, and yup spends as long on each absent one. */
 function narrowedTo<S extends AnySchema>(schema: S, input: unknown): S {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { object, string } from 'yup';
 
 import { createLeadBody, editLeadBody, logInteractionBody, parseInput } from '..';
 import { reportQuerySchema } from '../../reports';
@@ -61,6 +62,18 @@ test('an edit holds only what was sent, and cannot blank a required field', () =
 
 test.each([[null], [[]], ['text'], [7]])('%j is refused as a body', body => {
   expect(Object.keys(problemsIn(createLeadBody, body))).toEqual(['body']);
+});
+
+test('an absent field is still required by its condition, or by a field inside it', () => {
+  const schema = object({
+    stage: string(),
+    why: string().when('stage', { is: 'lost', then: field => field.required() }),
+    place: object({ city: string().required() }),
+  });
+  expect(problemsIn(schema, { stage: 'lost' })).toEqual({
+    why: 'required',
+    'place.city': 'required',
+  });
 });
 
 test('any choice of fields is read as the whole schema would read it', () => {
