@@ -30,7 +30,7 @@ function openHandle(address: SqliteAddress, readonly: boolean): Sqlite.Database 
   handle.pragma('secure_delete = ON');
   // Savepoints would otherwise spill copies of patients' rows into a temporary file.
   handle.pragma('temp_store = MEMORY');
-  // Reached only when the checkpoint thread falls behind.
+  // Under steady writes the journal starts over only here, with little of it left to copy.
   handle.pragma(`wal_autocheckpoint = ${JOURNAL_PAGES}`);
   // The journal shrinks back after a large import.
   handle.pragma(`journal_size_limit = ${2 * JOURNAL_PAGES * PAGE_BYTES}`);

@@ -43,22 +43,24 @@ function prepare(handle: Sqlite.Database, source: string): SqliteStatement {
   const statement = handle.prepare<unknown[], unknown[]>(source);
   if (!statement.reader) return statement;
 
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  function toRow(values: unknown[]) {
-    const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row;
+  const columnNames = () => statement.columns().map(({ name }) => name);
+  // A change of schema gives a star other columns, which SQLite learns only as the statement runs.
+  const fixedNames = source.includes('*') ? undefined : columnNames();
+  statement.raw();
+  function all(parameters: readonly unknown[]) {
+    const rows = statement.all(parameters);
+    const names = fixedNames ?? columnNames();
+    return rows.map(values => {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    });
   }
   return {
     reader: true,
+    all,
     run: parameters => statement.run(parameters),
-    all: parameters => statement.all(parameters).map(toRow),
-    *iterate(parameters) {
-      for (const values of statement.iterate(parameters)) yield toRow(values);
-    },
+    iterate: parameters => handle.prepare(source).iterate(parameters),
   };
 }
 

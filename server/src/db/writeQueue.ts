@@ -13,7 +13,7 @@ import { earlierOutcome, refusalOutcome, type Author, type LoggedOutcome } from 
 
 export interface WriteJob<Answer = unknown> {
   author?: Author;
-  /** Running it again after a rollback is harmless, and it writes to the clinic's tables alone. */
+  /** Running it again after a rollback is harmless, and it never writes through `tx.accounts`. */
   isRepeatable?: boolean;
   run(tx: ClinicWrite): Promise<{ receipt?: unknown; answer: Answer }>;
   /** Answers for a key that was already applied. Without it, the author's key is ignored. */

@@ -99,7 +99,8 @@ const leadWithReminders = precompiled((db, clinicId: string, id: string) =>
       join.onRef('r.clinicId', '=', 'l.clinicId').onRef('r.leadId', '=', 'l.id')
     )
     .select(['l.doc', 'l.editRun'])
-    .selectAll('r')
+    .select(['r.id', 'r.clinicId', 'r.leadId', 'r.memberId', 'r.kind', 'r.dueAt', 'r.status'])
+    .select(['r.notifiedAt', 'r.automatic'])
     .where('l.clinicId', '=', clinicId)
     .where('l.id', '=', id)
 );
@@ -111,7 +112,9 @@ export async function loadStoredLead(
 ): Promise<(LeadRows & Pick<Row<'leads'>, 'editRun'>) | undefined> {
   const rows = await reader.run(leadWithReminders, id);
   const [first] = rows;
-  const joined = rows.filter((row): row is typeof row & Row<'reminders'> => row.id !== null);
+  const joined = rows.filter(
+    (row): row is typeof row & Omit<Row<'reminders'>, 'seq'> => row.id !== null
+  );
   return (
     first && { lead: toLead(first), reminders: joined.map(toReminder), editRun: first.editRun }
   );
@@ -177,7 +180,7 @@ const lastOfEach = <T extends { id: string }>(rows: T[]): T[] => [
 
 /**
  * Stores any number of outcomes in a few statements. Where a row comes twice, the last one wins.
- * A lead's run of edits is left as it is unless one is given.
+ * A `trace` goes with a single outcome. Without one, a lead's run of edits is left as it is.
  */
 export async function saveOutcomes(
   tx: ClinicWrite,
