@@ -8,6 +8,7 @@ const idOf = (item: unknown, index: number): unknown => (isRecord(item) ? item.i
  * Rows are matched by id: by position, one card added at the top would make all the others new.
  */
 export function keepUnchanged(old: unknown, next: unknown): unknown {
+  if (old === next) return old;
   if (Array.isArray(old) && Array.isArray(next)) {
     const oldItems = new Map(old.map((item: unknown, index) => [idOf(item, index), item]));
     const items = next.map((item, index) => keepUnchanged(oldItems.get(idOf(item, index)), item));

@@ -19,9 +19,9 @@ export function useBoard() {
   const [landing, setLanding] = useState<VisibleLead | null>(null);
   const limitOf = (stage: Stage) => limits[stage] ?? FIRST_CARDS;
 
-  const { data, isError, refetch } = useReplicaQuery(
+  const { data, isError, refetch } = useReplicaQuery<BoardColumn[]>(
     ['board', filters, limits],
-    db => readBoard(db, filters, limitOf),
+    (db, _, earlier) => readBoard(db, filters, limitOf, earlier),
     { keepPrevious: true, ignoresHistory: true }
   );
 

@@ -24,16 +24,18 @@ interface ReplicaQueryOptions {
 /** Reads the device's copy, and again after each change while its screen is in view. */
 export function useReplicaQuery<T>(
   key: readonly unknown[],
-  read: (db: SqlReader, outbox: OutboxReader) => Promise<T>,
+  read: (db: SqlReader, outbox: OutboxReader, earlier?: T) => Promise<T>,
   { leadId, ignoresHistory, enabled, keepPrevious, isLarge }: ReplicaQueryOptions = {}
 ) {
   const engine = useSyncEngine();
   return useQuery<T>({
     queryKey: [...REPLICA_KEY, ...key],
     // A read that a newer change has overtaken while it waited its turn is not worth running.
-    queryFn: ({ signal }) =>
+    queryFn: ({ signal, client, queryKey }) =>
       engine.read((db, outbox) =>
-        signal.aborted ? Promise.reject(new Error('Overtaken.')) : read(db, outbox)
+        signal.aborted
+          ? Promise.reject(new Error('Overtaken.'))
+          : read(db, outbox, client.getQueryData(queryKey))
       ),
     meta: { leadId, ignoresHistory },
     enabled,

@@ -1,6 +1,6 @@
 import { STAGES, type Source, type Stage } from '@clinic-crm/core/model';
 
-import type { SqlReader } from './sql';
+import { IN_LIST, type SqlReader } from './sql';
 import { selectLeads, type VisibleLead } from './visibleRows';
 
 export interface BoardFilters {
@@ -23,12 +23,50 @@ const FILTER_TESTS = [
   ['examId', 'instr(examIds, ?)'],
 ] as const;
 
-/** Every column's count and first cards, in two statements. */
+type CardMark = [rowid: number, id: string, anchor: string | null, pending: number];
+
+/**
+ * Every column's count and first cards, in two statements. A card of the `earlier` board is not read
+ * again while it is the server's row from the same anchor.
+ */
 export async function readBoard(
   db: SqlReader,
   filters: BoardFilters,
-  limitOf: (stage: Stage) => number
+  limitOf: (stage: Stage) => number,
+  earlier: BoardColumn[] = []
 ): Promise<BoardColumn[]> {
+  const { counts, marks } = await readOutline(db, filters, limitOf);
+  const known = new Map(earlier.flatMap(({ leads }) => leads.map(lead => [lead.id, lead])));
+  const leads: VisibleLead[] = [];
+  const unread: number[] = [];
+  for (const [rowid, id, anchor, pending] of marks) {
+    const lead = known.get(id);
+    if (lead && !lead.pending && !pending && lead.anchor === anchor) leads.push(lead);
+    else unread.push(rowid);
+  }
+  leads.push(...(await selectLeads(db, `WHERE rowid ${IN_LIST}`, [JSON.stringify(unread)])));
+  leads.sort(latestFirst);
+  return STAGES.map(stage => ({
+    stage,
+    count: counts?.[stage] ?? 0,
+    leads: leads.filter(lead => lead.stage === stage),
+  }));
+}
+
+const latestFirst = (one: VisibleLead, other: VisibleLead) =>
+  (
+    one.stageChangedAt === other.stageChangedAt
+      ? one.id < other.id
+      : one.stageChangedAt > other.stageChangedAt
+  )
+    ? -1
+    : 1;
+
+async function readOutline(
+  db: SqlReader,
+  filters: BoardFilters,
+  limitOf: (stage: Stage) => number
+) {
   const active = FILTER_TESTS.filter(([name]) => filters[name] !== null);
   const column = `FROM leads WHERE ${['stage = ?', ...active.map(([, test]) => test)].join(' AND ')}`;
   const paramsOf = (stage: Stage) => [stage, ...active.map(([name]) => filters[name])];
@@ -37,22 +75,14 @@ export async function readBoard(
     active.length > 0
       ? `SELECT count(*) ${column}`
       : 'SELECT count FROM stageCounts WHERE stage = ?';
-  const [counts] = await db.all<Record<Stage, number>>(
-    `SELECT ${STAGES.map(stage => `(${countOne}) AS "${stage}"`).join(', ')}`,
-    STAGES.flatMap(paramsOf)
-  );
   const firstCards = `SELECT * FROM (SELECT rowid ${column} ORDER BY stageChangedAt DESC LIMIT ?)`;
-  const leads = await selectLeads(
-    db,
-    `WHERE rowid IN (${STAGES.map(() => firstCards).join(' UNION ALL ')})
-     ORDER BY stageChangedAt DESC, id`,
-    STAGES.flatMap(stage => [...paramsOf(stage), limitOf(stage)])
+  const [row] = await db.all<Record<Stage, number> & { marks: string }>(
+    `SELECT ${STAGES.map(stage => `(${countOne}) AS "${stage}"`).join(', ')},
+       json_group_array(json_array(rowid, id, anchor, pending)) AS marks
+     FROM leads WHERE rowid IN (${STAGES.map(() => firstCards).join(' UNION ALL ')})`,
+    [...STAGES.flatMap(paramsOf), ...STAGES.flatMap(stage => [...paramsOf(stage), limitOf(stage)])]
   );
-  return STAGES.map(stage => ({
-    stage,
-    count: counts?.[stage] ?? 0,
-    leads: leads.filter(lead => lead.stage === stage),
-  }));
+  return { counts: row, marks: JSON.parse(row?.marks ?? '[]') as CardMark[] };
 }
 
 /** The board as it will be once a move that is being stored is read back. */
