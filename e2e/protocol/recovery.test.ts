@@ -72,7 +72,8 @@ onEachEngine('recovering', kit => {
 
     await device.start();
     await device.sync();
-    expect(paths[2]).toBe(paths[1]);
+    const [first, lost, resumed] = paths.map(path => /since=(.+)/.exec(path)?.[1]);
+    expect([first, lost, resumed]).toEqual([undefined, expect.any(String), lost]);
     expect(paths.findIndex(path => path.startsWith('/interactions'))).toBe(paths.length - 1);
     await expectEqualToServer(device, await onServer());
   });
