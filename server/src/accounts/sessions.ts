@@ -66,12 +66,10 @@ export async function findSession(
   now: Instant
 ): Promise<Session | undefined> {
   const [row] = await sessionsWithHash(db, hashToken(token));
-  if (!row) return undefined;
-  const idleMs = Date.parse(now) - Date.parse(row.lastUsedAt);
-  if (idleMs > SESSION_IDLE_MS) return undefined;
+  if (!row || row.lastUsedAt < idleSince(now)) return undefined;
 
   const { id, accountId, lastSyncAt, unsent, clinicId, memberId, role, subscriptionStatus } = row;
-  if (idleMs > HOUR_MS) {
+  if (row.lastUsedAt < shiftInstant(now, -HOUR_MS)) {
     await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', id).execute();
   }
   const isMember = clinicId && memberId && role && subscriptionStatus;
