@@ -53,14 +53,10 @@ export async function readBoard(
   }));
 }
 
-const latestFirst = (one: VisibleLead, other: VisibleLead) =>
-  (
-    one.stageChangedAt === other.stageChangedAt
-      ? one.id < other.id
-      : one.stageChangedAt > other.stageChangedAt
-  )
-    ? -1
-    : 1;
+function latestFirst(one: VisibleLead, other: VisibleLead): number {
+  if (one.stageChangedAt === other.stageChangedAt) return one.id < other.id ? -1 : 1;
+  return one.stageChangedAt > other.stageChangedAt ? -1 : 1;
+}
 
 async function readOutline(
   db: SqlReader,
